@@ -1,0 +1,45 @@
+import { applyDecorators } from '@nestjs/common';
+import { Transform } from 'class-transformer';
+import { IsISO8601, IsNumber, IsString, Matches, Max, Min, ValidateIf } from 'class-validator';
+import { normalizeLine, normalizeText } from '../../../shared/rules/text.ts';
+
+/** Requires an explicit offset: a local time would depend on the server's time zone. */
+const ZONED_TIMESTAMP = /^2\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+
+/** Allows an absent field. Unlike `IsOptional`, it still rejects null. */
+export function OptionalField(): PropertyDecorator {
+  return ValidateIf((_object, value) => value !== undefined);
+}
+
+export function NormalizedStringField(normalize: (value: string) => string): PropertyDecorator {
+  return applyDecorators(
+    Transform(({ value }: { value: unknown }) =>
+      typeof value === 'string' ? normalize(value) : value,
+    ),
+    IsString(),
+  );
+}
+
+export function MultilineTextField(): PropertyDecorator {
+  return NormalizedStringField(normalizeText);
+}
+
+export function SingleLineTextField(): PropertyDecorator {
+  return NormalizedStringField(normalizeLine);
+}
+
+export function CityIdField(): PropertyDecorator {
+  return NormalizedStringField(value => normalizeLine(value).toLowerCase());
+}
+
+export function TimestampField(): PropertyDecorator {
+  return applyDecorators(Matches(ZONED_TIMESTAMP), IsISO8601({ strict: true }));
+}
+
+export function LatitudeField(): PropertyDecorator {
+  return applyDecorators(IsNumber(), Min(-90), Max(90));
+}
+
+export function LongitudeField(): PropertyDecorator {
+  return applyDecorators(IsNumber(), Min(-180), Max(180));
+}

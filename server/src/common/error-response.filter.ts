@@ -1,0 +1,52 @@
+import {
+  type ArgumentsHost,
+  Catch,
+  type ExceptionFilter,
+  HttpException,
+  Logger,
+} from '@nestjs/common';
+import type { FastifyReply } from 'fastify';
+import { DomainError } from './domain-error.ts';
+
+function getHttpStatus(error: unknown): number {
+  if (error instanceof HttpException) {
+    return error.getStatus();
+  }
+  const hasStatusCode = error instanceof Error && 'statusCode' in error;
+  return hasStatusCode ? Number(error.statusCode) : 500;
+}
+
+function toDomainError(error: unknown): DomainError {
+  if (error instanceof DomainError) {
+    return error as DomainError;
+  }
+  const status = getHttpStatus(error);
+  if (status === 404) {
+    return new DomainError('NOT_FOUND');
+  }
+  if (status === 413) {
+    return new DomainError('PAYLOAD_TOO_LARGE');
+  }
+  if (status >= 400 && status < 500) {
+    return new DomainError('VALIDATION_FAILED', { fields: { request: { code: 'INVALID' } } });
+  }
+  return new DomainError('INTERNAL_ERROR');
+}
+
+export function sendErrorResponse(reply: FastifyReply, error: unknown): void {
+  const { status, code, message, details } = toDomainError(error);
+  if (code === 'INTERNAL_ERROR') {
+    Logger.error(error);
+  }
+  if (details && 'retryAfterSeconds' in details) {
+    reply.header('retry-after', details.retryAfterSeconds);
+  }
+  reply.status(status).type('application/json').send({ code, message, details });
+}
+
+@Catch()
+export class ErrorResponseFilter implements ExceptionFilter {
+  catch(error: unknown, host: ArgumentsHost): void {
+    sendErrorResponse(host.switchToHttp().getResponse<FastifyReply>(), error);
+  }
+}

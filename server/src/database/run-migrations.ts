@@ -1,0 +1,14 @@
+import { DataSource } from 'typeorm';
+import type { ServerConfig } from '../config/server-config.ts';
+import { buildDataSourceOptions } from './data-source-options.ts';
+
+/** An advisory lock serializes servers that start concurrently. Disconnecting releases it. */
+export async function runMigrations(config: ServerConfig): Promise<void> {
+  const dataSource = await new DataSource(buildDataSourceOptions(config, 0)).initialize();
+  try {
+    await dataSource.createQueryRunner().query(`SELECT pg_advisory_lock(hashtext('migrations'))`);
+    await dataSource.runMigrations({ transaction: 'all' });
+  } finally {
+    await dataSource.destroy();
+  }
+}

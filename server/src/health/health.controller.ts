@@ -1,0 +1,21 @@
+import { Controller, Get } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import { API_PATHS } from '../../../shared/contract/paths.ts';
+import { Access } from '../common/access.ts';
+import { DomainError } from '../common/domain-error.ts';
+
+@Controller()
+export class HealthController {
+  constructor(private readonly dataSource: DataSource) {}
+
+  @Get(API_PATHS.health)
+  @Access('public')
+  async checkHealth(): Promise<{ status: 'ok' }> {
+    try {
+      await this.dataSource.query('SELECT 1');
+    } catch {
+      throw new DomainError('SERVICE_UNAVAILABLE');
+    }
+    return { status: 'ok' };
+  }
+}

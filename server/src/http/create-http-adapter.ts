@@ -1,0 +1,52 @@
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { FastifyAdapter } from '@nestjs/platform-fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { Logger } from 'pino';
+import { SERVER_TIME_HEADER } from '../../../shared/contract/common.ts';
+import { sendErrorResponse } from '../common/error-response.filter.ts';
+import type { ServerConfig } from '../config/server-config.ts';
+import type { Clock } from '../ports/clock.ts';
+import { registerJsonBodyParser } from './json-body.ts';
+
+/** Long enough to receive a maximum-size photo over a slow mobile connection. */
+const REQUEST_TIMEOUT_MS = 120_000;
+
+export function createHttpAdapter(
+  config: ServerConfig,
+  clock: Clock,
+  logger: Logger,
+): FastifyAdapter {
+  const adapter = new FastifyAdapter({
+    trustProxy: (_address: string, hopIndex: number) => hopIndex < config.TRUST_PROXY,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: (error: Error, _request: unknown, reply: unknown) => {
+      sendErrorResponse(reply as FastifyReply, error);
+    },
+  });
+  const fastify = adapter.getInstance<FastifyInstance>();
+  registerJsonBodyParser(fastify);
+  void fastify.register(helmet);
+  void fastify.register(multipart);
+  fastify.decorateRequest('userId');
+  fastify.addHook('onSend', (_request, reply, _payload, done) => {
+    // Routes opt in to caching; a cached response must not carry a stale server time.
+    if (!reply.hasHeader('cache-control')) {
+      reply
+        .header('cache-control', 'no-store')
+        .header(SERVER_TIME_HEADER, clock.now().toISOString());
+    }
+    done();
+  });
+  fastify.addHook('onResponse', (request, reply, done) => {
+    // Logs the route template: the URL can contain coordinates and search text.
+    logger.info({
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      durationMs: Math.round(reply.elapsedTime),
+    });
+    done();
+  });
+  return adapter;
+}
