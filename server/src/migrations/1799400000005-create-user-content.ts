@@ -9,9 +9,11 @@ export class CreateUserContent1799400000005 implements MigrationInterface {
         purpose text NOT NULL CHECK (purpose IN ('offer', 'location', 'support')),
         card_image bytea NOT NULL,
         full_image bytea NOT NULL,
-        created_at timestamptz(3) NOT NULL
+        created_at timestamptz(3) NOT NULL,
+        usage_check_at timestamptz(3) NOT NULL
       );
       CREATE INDEX photos_owner ON photos (owner_user_id);
+      CREATE INDEX photos_usage_check ON photos (usage_check_at);
 
       CREATE TABLE reviews (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

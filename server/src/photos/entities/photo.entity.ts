@@ -20,4 +20,8 @@ export class PhotoEntity {
 
   @Column('timestamptz')
   createdAt!: Date;
+
+  /** From this time on, the clean-up job deletes the photo if nothing references it. */
+  @Column('timestamptz')
+  usageCheckAt!: Date;
 }
