@@ -50,7 +50,7 @@ export interface OrderLocation extends Coordinates {
   pickupNote: string;
 }
 
-interface OrderBase extends ZonedPickupWindow {
+export interface OrderBase extends ZonedPickupWindow {
   id: string;
   /** Short reference for support and statements. It does not authorize pickup. */
   number: number;

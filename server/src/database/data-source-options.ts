@@ -10,6 +10,7 @@ import { CreateCatalog1799400000003 } from '../migrations/1799400000003-create-c
 import { CreateOrders1799400000004 } from '../migrations/1799400000004-create-orders.ts';
 import { CreateUserContent1799400000005 } from '../migrations/1799400000005-create-user-content.ts';
 import { OfferEntity } from '../offers/entities/offer.entity.ts';
+import { CodeCheckLimitEntity } from '../orders/entities/code-check-limit.entity.ts';
 import { OrderEntity } from '../orders/entities/order.entity.ts';
 import { PaymentEntity } from '../payments/entities/payment.entity.ts';
 import { RefundEntity } from '../payments/entities/refund.entity.ts';
@@ -50,6 +51,7 @@ export function buildDataSourceOptions(
       OfferEntity,
       FavoriteEntity,
       OrderEntity,
+      CodeCheckLimitEntity,
       PaymentEntity,
       RefundEntity,
       PhotoEntity,

@@ -29,29 +29,68 @@ export class CreateOrders1799400000004 implements MigrationInterface {
         collected_at timestamptz(3),
         cancelled_at timestamptz(3),
         refunded_at timestamptz(3),
+        earned_at timestamptz(3),
+        idempotency_key text,
+        code_check_key text,
         CONSTRAINT orders_paid_has_code CHECK (status <> 'paid' OR pickup_code IS NOT NULL)
       );
       CREATE UNIQUE INDEX orders_active_code ON orders (location_id, pickup_code)
         WHERE status = 'paid';
+      CREATE UNIQUE INDEX orders_idempotency ON orders (idempotency_key, buyer_id);
       CREATE INDEX orders_buyer ON orders (buyer_id, created_at, id);
+      CREATE INDEX orders_buyer_active ON orders (buyer_id, created_at, id)
+        WHERE status IN ('reserved', 'paid') OR refund_pending;
+      CREATE INDEX orders_buyer_reserved ON orders (buyer_id, reserved_until)
+        WHERE status = 'reserved';
+      CREATE INDEX orders_location_active ON orders (location_id)
+        WHERE status IN ('reserved', 'paid') OR refund_pending;
+      CREATE INDEX orders_location_window ON orders (location_id, pickup_end)
+        WHERE paid_at IS NOT NULL;
+      CREATE INDEX orders_pickup_deadline ON orders (pickup_end) WHERE status = 'paid';
+      CREATE INDEX orders_earned ON orders (location_id, earned_at) WHERE earned_at IS NOT NULL;
+      CREATE INDEX orders_earning_reversed ON orders (location_id, cancelled_at)
+        WHERE earned_at IS NOT NULL AND cancelled_at IS NOT NULL;
 
       CREATE TABLE payments (
-        id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+        id text PRIMARY KEY,
         order_id uuid NOT NULL REFERENCES orders,
-        gateway_payment_id text NOT NULL UNIQUE,
-        amount_kzt integer NOT NULL,
-        created_at timestamptz(3) NOT NULL
+        attempt_number integer NOT NULL,
+        amount_kzt integer NOT NULL CHECK (amount_kzt > 0),
+        url text NOT NULL,
+        status text NOT NULL CHECK (status IN ('created', 'opened', 'paid', 'failed')),
+        poll_interval_ms integer NOT NULL,
+        confirmation_timeout_ms integer NOT NULL,
+        created_at timestamptz(3) NOT NULL,
+        expires_at timestamptz(3) NOT NULL,
+        next_poll_at timestamptz(3),
+        last_callback_at timestamptz(3),
+        UNIQUE (order_id, attempt_number)
       );
+      CREATE INDEX payments_due ON payments (next_poll_at) WHERE next_poll_at IS NOT NULL;
 
       CREATE TABLE refunds (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-        payment_id uuid NOT NULL UNIQUE REFERENCES payments,
-        created_at timestamptz(3) NOT NULL
+        payment_id text NOT NULL UNIQUE REFERENCES payments,
+        order_id uuid NOT NULL REFERENCES orders,
+        amount_kzt integer NOT NULL CHECK (amount_kzt > 0),
+        attempt_count integer NOT NULL DEFAULT 0,
+        last_error text,
+        created_at timestamptz(3) NOT NULL,
+        next_attempt_at timestamptz(3) NOT NULL,
+        completed_at timestamptz(3)
+      );
+      CREATE INDEX refunds_due ON refunds (next_attempt_at) WHERE completed_at IS NULL;
+      CREATE INDEX refunds_owed_order ON refunds (order_id) WHERE completed_at IS NULL;
+
+      CREATE TABLE code_check_limits (
+        location_id uuid PRIMARY KEY REFERENCES locations ON DELETE CASCADE,
+        failure_count integer NOT NULL,
+        resets_at timestamptz(3) NOT NULL
       );
     `);
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query('DROP TABLE refunds, payments, orders');
+    await queryRunner.query('DROP TABLE code_check_limits, refunds, payments, orders');
   }
 }

@@ -10,8 +10,13 @@ export interface PaymentLink {
 
 export type GatewayPaymentStatus = 'created' | 'opened' | 'paid' | 'failed';
 
-/** After `timeout` the outcome of the call is unknown; after the other kinds it had no effect. */
-export type GatewayFailureKind = 'timeout' | 'unreachable' | 'rejected';
+/**
+ * - `timeout`: no complete response arrived in time.
+ * - `unreachable`: the connection failed, or the response was not a valid one.
+ * - `not_found`: the gateway does not know the payment.
+ * - `rejected`: the gateway returned any other error.
+ */
+export type GatewayFailureKind = 'timeout' | 'unreachable' | 'not_found' | 'rejected';
 
 export class PaymentGatewayError extends Error {
   constructor(
@@ -27,6 +32,6 @@ export abstract class PaymentGateway {
   abstract createPaymentLink(orderId: string, amountKzt: number): Promise<PaymentLink>;
   abstract getPaymentStatus(paymentId: string): Promise<GatewayPaymentStatus>;
   abstract getRefundableAmount(paymentId: string): Promise<number>;
-  /** Not idempotent: read the refundable amount before every attempt. */
+  /** Not idempotent, and a call that rejects may still have taken effect. */
   abstract refundPayment(paymentId: string, amountKzt: number): Promise<void>;
 }

@@ -45,6 +45,7 @@ export class OrderEntity {
   @Column('text', { nullable: true })
   pickupCode!: string | null;
 
+  /** Id of the first payment that succeeded. */
   @Column('text', { nullable: true })
   paymentRef!: string | null;
 
@@ -80,4 +81,16 @@ export class OrderEntity {
 
   @Column('timestamptz', { nullable: true })
   refundedAt!: Date | null;
+
+  /** When the order was collected or became a no-show. A later refund does not clear it. */
+  @Column('timestamptz', { nullable: true })
+  earnedAt!: Date | null;
+
+  /** `Idempotency-Key` of the request that created the order. */
+  @Column('text', { nullable: true })
+  idempotencyKey!: string | null;
+
+  /** `Idempotency-Key` of the code check that collected the order. */
+  @Column('text', { nullable: true })
+  codeCheckKey!: string | null;
 }

@@ -1,0 +1,127 @@
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import type { OrderInput } from '../../../../shared/contract/orders.ts';
+import { MAX_UNPAID_ORDER_COUNT, RESERVATION_TTL_MS } from '../../../../shared/rules/limits.ts';
+import { DomainError, requireFound } from '../../common/domain-error.ts';
+import { queryPrepared } from '../../common/query-prepared.ts';
+import { buildSelectList } from '../../database/build-select-list.ts';
+import { Clock } from '../../ports/clock.ts';
+import { OrderEntity } from '../entities/order.entity.ts';
+import { buildStockParameters, buildStockUpdate } from '../lifecycle/stock.ts';
+import { buildOrderDraft, lockCartOffers } from './cart.ts';
+
+interface Reservation {
+  order: OrderEntity;
+  /** True when an earlier request with the same idempotency key created the order. */
+  isReplay: boolean;
+}
+
+interface BuyerState {
+  replayedOrderId: string | null;
+  unpaidOrderCount: number;
+}
+
+function matchesInput(order: OrderEntity, { items, expectedTotalKzt }: OrderInput): boolean {
+  const qtyByOfferId = new Map(order.items.map(item => [item.offerId, item.qty]));
+  return (
+    order.totalKzt === expectedTotalKzt &&
+    order.items.length === items.length &&
+    items.every(item => qtyByOfferId.get(item.offerId) === item.qty)
+  );
+}
+
+@Injectable()
+export class ReservationsService {
+  private readonly insertStatement: string;
+
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+  ) {
+    this.insertStatement = `
+      WITH reserved_stock AS (${buildStockUpdate('reserve')})
+      INSERT INTO orders (status, created_at, reserved_until, buyer_id, idempotency_key,
+        location_id, location_snapshot, items, subtotal_kzt, fee_kzt, total_kzt,
+        pickup_start, pickup_end, utc_offset_minutes)
+      VALUES ('reserved', $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
+      RETURNING ${buildSelectList(dataSource, OrderEntity)}`;
+  }
+
+  /** Reserves all items or none. Lock order: the buyer, the location (shared), offers by id. */
+  reserveOrder(buyerId: string, input: OrderInput, idempotencyKey?: string): Promise<Reservation> {
+    return this.dataSource.transaction(async manager => {
+      await this.lockBuyer(manager, buyerId);
+      const buyerState = await this.getBuyerState(manager, buyerId, idempotencyKey);
+      if (buyerState.replayedOrderId !== null) {
+        const order = await manager.findOneByOrFail(OrderEntity, {
+          id: buyerState.replayedOrderId,
+        });
+        if (!matchesInput(order, input)) {
+          throw new DomainError('IDEMPOTENCY_KEY_REUSED');
+        }
+        return { order, isReplay: true };
+      }
+      if (buyerState.unpaidOrderCount >= MAX_UNPAID_ORDER_COUNT) {
+        throw new DomainError('TOO_MANY_UNPAID_ORDERS');
+      }
+      const order = await this.createOrder(manager, buyerId, input, idempotencyKey);
+      return { order, isReplay: false };
+    });
+  }
+
+  /** Serializes the buyer's checkouts with each other and with account deletion. */
+  private async lockBuyer(manager: EntityManager, buyerId: string): Promise<void> {
+    const [buyer] = await queryPrepared(
+      manager,
+      'SELECT id FROM users WHERE id = $1 AND deletion_requested_at IS NULL FOR NO KEY UPDATE',
+      [buyerId],
+    );
+    if (!buyer) {
+      throw new DomainError('UNAUTHENTICATED');
+    }
+  }
+
+  /** Separate from `lockBuyer`: a statement does not see rows committed while it awaits a lock. */
+  private async getBuyerState(
+    manager: EntityManager,
+    buyerId: string,
+    idempotencyKey?: string,
+  ): Promise<BuyerState> {
+    const [buyerState] = await queryPrepared<BuyerState>(
+      manager,
+      `SELECT
+         (SELECT id FROM orders WHERE buyer_id = $1 AND idempotency_key = $2) AS "replayedOrderId",
+         count(*)::integer AS "unpaidOrderCount"
+       FROM orders WHERE buyer_id = $1 AND status = 'reserved' AND reserved_until > $3`,
+      [buyerId, idempotencyKey, this.clock.now()],
+    );
+    return requireFound(buyerState);
+  }
+
+  private async createOrder(
+    manager: EntityManager,
+    buyerId: string,
+    input: OrderInput,
+    idempotencyKey?: string,
+  ): Promise<OrderEntity> {
+    const offers = await lockCartOffers(manager, input.items);
+    const now = this.clock.now();
+    const draft = buildOrderDraft(buyerId, input, offers, now);
+    const [order] = await queryPrepared<OrderEntity>(manager, this.insertStatement, [
+      ...buildStockParameters(draft.items, now),
+      new Date(now.getTime() + RESERVATION_TTL_MS),
+      buyerId,
+      idempotencyKey,
+      draft.locationId,
+      JSON.stringify(draft.locationSnapshot),
+      JSON.stringify(draft.items),
+      draft.subtotalKzt,
+      draft.feeKzt,
+      draft.totalKzt,
+      draft.pickupStart,
+      draft.pickupEnd,
+      draft.utcOffsetMinutes,
+    ]);
+    return requireFound(order);
+  }
+}
