@@ -1,4 +1,4 @@
-import type { Coordinates } from './common.ts';
+import type { Coordinates, IsoDateTime } from './common.ts';
 
 export const LOCATION_CATEGORIES = ['cafe', 'bakery', 'store'] as const;
 export type LocationCategory = (typeof LOCATION_CATEGORIES)[number];
@@ -28,6 +28,14 @@ export interface LocationDetail extends LocationListItem {
   utcOffsetMinutes: number;
   /** Review count per star value. */
   ratingHistogram: Record<1 | 2 | 3 | 4 | 5, number>;
+}
+
+export interface BackofficeLocation extends LocationSummary {
+  pickupNote: string;
+  status: LocationStatus;
+  /** Null once the owner has requested deletion. Such a location stays suspended. */
+  ownerPhone: string | null;
+  createdAt: IsoDateTime;
 }
 
 export interface LocationSearchQuery {

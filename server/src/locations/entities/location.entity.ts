@@ -47,6 +47,10 @@ export class LocationEntity {
   @Column('text')
   status!: LocationStatus;
 
+  /** Search terms of `name`. */
+  @Column('tsvector', { select: false })
+  searchVector?: string;
+
   @Column('timestamptz')
   createdAt!: Date;
 }

@@ -9,6 +9,10 @@ export class OfferEntity {
   @Column('uuid')
   locationId!: string;
 
+  /** The location's city, for the catalog indexes. A cascading foreign key keeps it current. */
+  @Column('text')
+  cityId!: string;
+
   @Column('text')
   title!: string;
 
@@ -50,6 +54,10 @@ export class OfferEntity {
 
   @Column('text')
   status!: OfferStatus;
+
+  /** Search terms of `title` and the location's name. Emptied on expiry. */
+  @Column('tsvector', { select: false })
+  searchVector?: string;
 
   @Column('timestamptz')
   createdAt!: Date;
