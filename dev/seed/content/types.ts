@@ -22,7 +22,7 @@ export interface LocationTemplate {
   pickupNote: string;
   /** Without a style the location has no photo. */
   photoStyle?: StorefrontStyle;
-  offers: OfferTemplate[];
+  offers: [OfferTemplate, ...OfferTemplate[]];
   /** The location has past offers only. */
   hasNoCurrentOffers?: boolean;
   /** One review is written per value, newest first. */
