@@ -5,7 +5,7 @@ import { buildPhotoUrl } from '../../server/src/photos/photo-url.ts';
 import { loadPicture } from './pictures/load-picture.ts';
 import type { SeedContext } from './seed-context.ts';
 
-/** Returns the photo's URL. Bypasses `PhotosService`, which would encode a cached picture again. */
+/** Returns the photo's URL. Bypasses `PhotosService`, whose serial encoding would delay start-up. */
 export async function storePicture(
   { manager, ports, nowMs }: SeedContext,
   ownerUserId: string,

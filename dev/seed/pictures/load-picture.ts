@@ -3,21 +3,17 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { deserialize, serialize } from 'node:v8';
-import type { PhotoSize } from '../../../shared/contract/photos.ts';
-import { transcodePhoto } from '../../../server/src/photos/transcode-photo.ts';
-import { renderPicture } from './render-picture.ts';
+import { type PictureImages, renderPicture } from './render-picture.ts';
 
 const CACHE_DIRECTORY = join(import.meta.dirname, '../../../.cache/demo-pictures');
 
-type PhotoImages = Record<PhotoSize, Buffer>;
-
-/** Returns `scene` in the server's stored sizes. Encoding is slow, so results are cached on disk. */
-export async function loadPicture(scene: string): Promise<PhotoImages> {
+/** Returns the result of `renderPicture`, cached on disk by the hash of `scene`. */
+export async function loadPicture(scene: string): Promise<PictureImages> {
   const cachePath = join(CACHE_DIRECTORY, hash('sha256', scene));
   if (existsSync(cachePath)) {
-    return deserialize(await readFile(cachePath)) as PhotoImages;
+    return deserialize(await readFile(cachePath)) as PictureImages;
   }
-  const images = await transcodePhoto(await renderPicture(scene));
+  const images = await renderPicture(scene);
   // The rename is atomic, so a concurrent or interrupted run never reads a partial file.
   const temporaryPath = `${cachePath}.${randomUUID()}`;
   await mkdir(CACHE_DIRECTORY, { recursive: true });

@@ -1,8 +1,14 @@
 import sharp from 'sharp';
+import type { PhotoSize } from '../../../shared/contract/photos.ts';
 import { listIconNames, PICTURE_HEIGHT, PICTURE_WIDTH } from './svg.ts';
 
-/** Rasterizes the SVG markup of `scene` to a JPEG file. */
-export async function renderPicture(scene: string): Promise<Buffer> {
+const CARD_WIDTH = 800;
+const WEBP_OPTIONS = { quality: 86, effort: 1 };
+
+export type PictureImages = Record<PhotoSize, Buffer>;
+
+/** Rasterizes the SVG markup of `scene` to a WebP file per size, as the server stores photos. */
+export async function renderPicture(scene: string): Promise<PictureImages> {
   // The icon set is 25 MB of JSON, which a start with cached pictures does not need.
   const { icons: iconSet } = await import('@iconify-json/noto');
   const symbols = listIconNames(scene).map(name => {
@@ -14,5 +20,12 @@ export async function renderPicture(scene: string): Promise<Buffer> {
   });
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${PICTURE_WIDTH}" height="${PICTURE_HEIGHT}">
     ${symbols.join('')}${scene}</svg>`;
-  return sharp(Buffer.from(svg)).jpeg({ quality: 95, chromaSubsampling: '4:4:4' }).toBuffer();
+  const { data, info } = await sharp(Buffer.from(svg))
+    .removeAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return {
+    full: await sharp(data, { raw: info }).webp(WEBP_OPTIONS).toBuffer(),
+    card: await sharp(data, { raw: info }).resize(CARD_WIDTH).webp(WEBP_OPTIONS).toBuffer(),
+  };
 }
