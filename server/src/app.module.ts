@@ -9,6 +9,7 @@ import { ServerConfig } from './config/server-config.ts';
 import { buildDataSourceOptions } from './database/data-source-options.ts';
 import { DeletionModule } from './deletion/deletion.module.ts';
 import { FavoritesModule } from './favorites/favorites.module.ts';
+import { GeocodingModule } from './geocoding/geocoding.module.ts';
 import { HealthController } from './health/health.controller.ts';
 import { JobsModule } from './jobs/jobs.module.ts';
 import { LocationsModule } from './locations/locations.module.ts';
@@ -38,6 +39,7 @@ const STATEMENT_TIMEOUT_MS = 15_000;
     CitiesModule,
     PhotosModule,
     LocationsModule,
+    GeocodingModule,
     OffersModule,
     CatalogModule,
     FavoritesModule,

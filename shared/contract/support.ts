@@ -1,3 +1,4 @@
+import type { User } from './accounts.ts';
 import type { IsoDateTime } from './common.ts';
 
 export const SUPPORT_THREAD_STATUSES = ['open', 'closed'] as const;
@@ -26,10 +27,16 @@ export interface SupportThread {
   orderId: string | null;
   orderNumber: number | null;
   status: SupportThreadStatus;
+  /** The `sentAt` of `lastMessage`. */
   updatedAt: IsoDateTime;
   lastMessage: SupportMessage;
   /** Agent messages that the user has not read. */
   unreadCount: number;
+}
+
+export interface BackofficeSupportThread extends SupportThread {
+  userId: string;
+  user: Pick<User, 'phone' | 'role' | 'language'>;
 }
 
 export interface SupportReadReceipt {

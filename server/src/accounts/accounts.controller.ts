@@ -1,5 +1,5 @@
 import { Body, Controller, Get, Patch } from '@nestjs/common';
-import type { User } from '../../../shared/contract/accounts.ts';
+import type { User, UserStats } from '../../../shared/contract/accounts.ts';
 import { API_PATHS } from '../../../shared/contract/paths.ts';
 import { CurrentUserId } from '../common/request-params.ts';
 import { AccountsService } from './accounts.service.ts';
@@ -17,5 +17,10 @@ export class AccountsController {
   @Patch(API_PATHS.user)
   updateUser(@CurrentUserId() userId: string, @Body() body: UserUpdateDto): Promise<User> {
     return this.accounts.updateUser(userId, body);
+  }
+
+  @Get(API_PATHS.userStats)
+  getStats(@CurrentUserId() userId: string): Promise<UserStats> {
+    return this.accounts.getStats(userId);
   }
 }

@@ -83,7 +83,10 @@ export const ERROR_DEFINITIONS: ErrorDefinitions = {
     message: ({ soldCount }) => `Stock cannot be below the ${soldCount} already sold`,
   },
 
-  PHOTO_TOO_LARGE: { status: 413, message: 'The photo exceeds 15 MB or 64 megapixels' },
+  PHOTO_TOO_LARGE: {
+    status: 413,
+    message: 'The photo exceeds 15 MB or 64 megapixels (fewer for a progressive or WebP file)',
+  },
   PHOTO_FORMAT_UNSUPPORTED: { status: 415, message: 'Use a JPEG, PNG or WebP photo' },
   PHOTO_CORRUPT: { status: 400, message: 'The photo file is damaged' },
   PHOTO_NOT_FOUND: { status: 400, message: 'The photo is not one of your uploads' },

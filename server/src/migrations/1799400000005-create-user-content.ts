@@ -12,7 +12,7 @@ export class CreateUserContent1799400000005 implements MigrationInterface {
         created_at timestamptz(3) NOT NULL,
         usage_check_at timestamptz(3) NOT NULL
       );
-      CREATE INDEX photos_owner ON photos (owner_user_id);
+      CREATE INDEX photos_owner ON photos (owner_user_id, created_at);
       CREATE INDEX photos_usage_check ON photos (usage_check_at);
 
       CREATE TABLE reviews (
@@ -33,9 +33,14 @@ export class CreateUserContent1799400000005 implements MigrationInterface {
         user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
         order_id uuid REFERENCES orders,
         status text NOT NULL CHECK (status IN ('open', 'closed')),
-        updated_at timestamptz(3) NOT NULL
+        idempotency_key text,
+        updated_at timestamptz(3) NOT NULL,
+        read_until timestamptz(3),
+        UNIQUE (user_id, idempotency_key)
       );
       CREATE INDEX support_threads_user ON support_threads (user_id, updated_at, id);
+      CREATE INDEX support_threads_updated ON support_threads (updated_at, id);
+      CREATE INDEX support_threads_open ON support_threads (updated_at, id) WHERE status = 'open';
 
       CREATE TABLE support_messages (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -43,9 +48,11 @@ export class CreateUserContent1799400000005 implements MigrationInterface {
         sender text NOT NULL CHECK (sender IN ('user', 'agent')),
         text text NOT NULL,
         photo_url text,
-        sent_at timestamptz(3) NOT NULL
+        idempotency_key text,
+        sent_at timestamptz(3) NOT NULL,
+        UNIQUE (thread_id, sent_at),
+        UNIQUE (thread_id, sender, idempotency_key)
       );
-      CREATE INDEX support_messages_thread ON support_messages (thread_id, sent_at, id);
     `);
   }
 

@@ -1,16 +1,25 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { type EntityManager, In, Repository } from 'typeorm';
-import type { PhotoPurpose, UploadedPhoto } from '../../../shared/contract/photos.ts';
+import type { PhotoPurpose, PhotoSize, UploadedPhoto } from '../../../shared/contract/photos.ts';
 import { DAY_MS } from '../../../shared/rules/time.ts';
-import { DomainError } from '../common/domain-error.ts';
+import { DomainError, requireFound } from '../common/domain-error.ts';
+import { assertWithinQuotas } from '../common/row-quota.ts';
 import { Clock } from '../ports/clock.ts';
 import { PhotoEntity } from './entities/photo.entity.ts';
 import { buildPhotoUrl, parsePhotoUrl } from './photo-url.ts';
-import { transcodePhoto } from './transcode-photo.ts';
+import { type PhotoSource, transcodePhoto } from './transcode-photo.ts';
 
 /** Long enough for a draft that the app restores days later to keep its uploads. */
 const UNUSED_PHOTO_TTL_MS = 7 * DAY_MS;
+const UPLOADS_PER_DAY = 200;
+
+const IMAGE_COLUMNS = { card: 'cardImage', full: 'fullImage' } as const;
+
+interface PhotoViewer {
+  userId: string | undefined;
+  isBackoffice: boolean;
+}
 
 @Injectable()
 export class PhotosService {
@@ -19,9 +28,15 @@ export class PhotosService {
     private readonly clock: Clock,
   ) {}
 
-  /** Stores `image`, an encoded JPEG, PNG or WebP file, as an upload of `userId`. */
-  async storePhoto(userId: string, image: Buffer, purpose: PhotoPurpose): Promise<UploadedPhoto> {
-    const { card, full } = await transcodePhoto(image);
+  async storePhoto(
+    userId: string,
+    source: PhotoSource,
+    purpose: PhotoPurpose,
+  ): Promise<UploadedPhoto> {
+    await assertWithinQuotas(this.photos, this.clock.now(), [
+      { where: { ownerUserId: userId }, maxCount: UPLOADS_PER_DAY, periodMs: DAY_MS },
+    ]);
+    const { card, full } = await transcodePhoto(source);
     const photo = this.photos.create({
       ownerUserId: userId,
       purpose,
@@ -32,6 +47,25 @@ export class PhotosService {
     });
     await this.photos.insert(photo);
     return { url: buildPhotoUrl(photo.id) };
+  }
+
+  async getImage(
+    photoId: string,
+    size: PhotoSize,
+    viewer: PhotoViewer,
+  ): Promise<{ image: Buffer; isPublic: boolean }> {
+    const imageColumn = IMAGE_COLUMNS[size];
+    const photo = requireFound(
+      await this.photos.findOne({
+        select: { id: true, ownerUserId: true, purpose: true, [imageColumn]: true },
+        where: { id: photoId },
+      }),
+    );
+    const isPublic = photo.purpose !== 'support';
+    if (!isPublic && !viewer.isBackoffice && viewer.userId !== photo.ownerUserId) {
+      throw new DomainError('NOT_FOUND');
+    }
+    return { image: photo[imageColumn], isPublic };
   }
 
   /**

@@ -1,7 +1,7 @@
-import { hash, timingSafeEqual } from 'node:crypto';
 import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { Access, type AccessLevel } from '../common/access.ts';
+import { isBackofficeToken } from '../common/backoffice-token.ts';
 import { DomainError } from '../common/domain-error.ts';
 import { getBearerToken, getRequest } from '../common/request-params.ts';
 import { ServerConfig } from '../config/server-config.ts';
@@ -27,7 +27,7 @@ export class AccessGuard implements CanActivate {
     const request = getRequest(context);
     const token = getBearerToken(request);
     if (level === 'backoffice') {
-      this.assertBackofficeToken(token ?? '');
+      this.assertBackofficeToken(token);
       return true;
     }
     request.userId = token === undefined ? undefined : await this.sessions.findUserId(token);
@@ -37,15 +37,11 @@ export class AccessGuard implements CanActivate {
     return true;
   }
 
-  private assertBackofficeToken(token: string): void {
-    const expectedToken = this.config.BACKOFFICE_TOKEN;
-    if (expectedToken === undefined) {
+  private assertBackofficeToken(token: string | undefined): void {
+    if (this.config.BACKOFFICE_TOKEN === undefined) {
       throw new DomainError('NOT_FOUND');
     }
-    // Digests have equal lengths, so the comparison time is independent of both tokens.
-    if (
-      !timingSafeEqual(hash('sha256', token, 'buffer'), hash('sha256', expectedToken, 'buffer'))
-    ) {
+    if (!isBackofficeToken(token, this.config)) {
       throw new DomainError('UNAUTHENTICATED');
     }
   }

@@ -1,11 +1,12 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
-import { DataSource, type EntityManager, LessThan, MoreThan, Not } from 'typeorm';
+import { DataSource, type EntityManager, LessThan, Not } from 'typeorm';
 import type { Language } from '../../../shared/contract/common.ts';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_RESEND_INTERVAL_MS } from '../../../shared/rules/limits.ts';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../shared/rules/time.ts';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../shared/rules/time.ts';
 import { DomainError } from '../common/domain-error.ts';
 import { generateDigitCode } from '../common/generate-digit-code.ts';
+import { assertWithinQuotas } from '../common/row-quota.ts';
 import { ServerConfig } from '../config/server-config.ts';
 import { JobScheduler } from '../jobs/job-scheduler.ts';
 import { Clock } from '../ports/clock.ts';
@@ -15,18 +16,8 @@ import { formatSignInSms } from './sign-in-sms.ts';
 
 const CODE_TTL_MS = 5 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;
-
-interface SendLimit {
-  scope: 'phone' | 'global';
-  maxCount: number;
-  periodMs: number;
-}
-
-const PHONE_SEND_LIMITS: SendLimit[] = [
-  { scope: 'phone', maxCount: 1, periodMs: SIGN_IN_RESEND_INTERVAL_MS },
-  { scope: 'phone', maxCount: 5, periodMs: HOUR_MS },
-  { scope: 'phone', maxCount: 10, periodMs: DAY_MS },
-];
+const CODES_PER_HOUR = 5;
+const CODES_PER_DAY = 10;
 
 @Injectable()
 export class SignInCodesService implements OnModuleInit {
@@ -102,31 +93,13 @@ export class SignInCodesService implements OnModuleInit {
     return status === 'sent' && attemptCount < MAX_ATTEMPT_COUNT && ageMs < CODE_TTL_MS;
   }
 
-  private async assertWithinSendLimits(manager: EntityManager, phone: string): Promise<void> {
-    const globalLimit: SendLimit = {
-      scope: 'global',
-      maxCount: this.config.SMS_HOURLY_LIMIT,
-      periodMs: HOUR_MS,
-    };
-    const nowMs = this.clock.now().getTime();
-    let retryAfterMs = 0;
-    for (const { scope, maxCount, periodMs } of [...PHONE_SEND_LIMITS, globalLimit]) {
-      const createdAt = MoreThan(new Date(nowMs - periodMs));
-      const [limitingCode] = await manager.find(SignInCodeEntity, {
-        where: scope === 'phone' ? { phone, createdAt } : { createdAt },
-        order: { createdAt: 'DESC' },
-        skip: maxCount - 1,
-        take: 1,
-      });
-      if (limitingCode) {
-        retryAfterMs = Math.max(retryAfterMs, limitingCode.createdAt.getTime() + periodMs - nowMs);
-      }
-    }
-    if (retryAfterMs > 0) {
-      throw new DomainError('RATE_LIMITED', {
-        retryAfterSeconds: Math.ceil(retryAfterMs / SECOND_MS),
-      });
-    }
+  private assertWithinSendLimits(manager: EntityManager, phone: string): Promise<void> {
+    return assertWithinQuotas(manager.getRepository(SignInCodeEntity), this.clock.now(), [
+      { where: { phone }, maxCount: 1, periodMs: SIGN_IN_RESEND_INTERVAL_MS },
+      { where: { phone }, maxCount: CODES_PER_HOUR, periodMs: HOUR_MS },
+      { where: { phone }, maxCount: CODES_PER_DAY, periodMs: DAY_MS },
+      { where: {}, maxCount: this.config.SMS_HOURLY_LIMIT, periodMs: HOUR_MS },
+    ]);
   }
 
   private hashCode(phone: string, code: string): Buffer {

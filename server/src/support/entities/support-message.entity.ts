@@ -17,6 +17,9 @@ export class SupportMessageEntity {
   @Column('text', { nullable: true })
   photoUrl!: string | null;
 
+  @Column('text', { nullable: true })
+  idempotencyKey!: string | null;
+
   @Column('timestamptz')
   sentAt!: Date;
 }
