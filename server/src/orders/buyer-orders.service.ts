@@ -2,43 +2,31 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, In } from 'typeorm';
 import type { Page } from '../../../shared/contract/common.ts';
 import type { Order } from '../../../shared/contract/orders.ts';
-import { requireFound } from '../common/domain-error.ts';
 import type { PageQueryDto } from '../common/pagination.ts';
-import { queryPrepared } from '../common/query-prepared.ts';
-import { buildSelectList } from '../database/build-select-list.ts';
 import type { PaymentEntity } from '../payments/entities/payment.entity.ts';
 import { isPayable, PaymentsService } from '../payments/payments.service.ts';
 import { Clock } from '../ports/clock.ts';
 import { ReviewEntity } from '../reviews/entities/review.entity.ts';
 import { fetchBuyerOrderPage } from './buyer-order-page.ts';
-import { OrderEntity } from './entities/order.entity.ts';
+import type { OrderEntity } from './entities/order.entity.ts';
+import { CurrentOrdersService } from './lifecycle/current-orders.service.ts';
 import { OrderCancellationsService } from './lifecycle/order-cancellations.service.ts';
 import { OrderDeadlinesService } from './lifecycle/order-deadlines.service.ts';
 import { toBuyerOrder } from './order.mapper.ts';
 
 @Injectable()
 export class BuyerOrdersService {
-  private readonly selectStatement: string;
-
   constructor(
     private readonly dataSource: DataSource,
     private readonly payments: PaymentsService,
+    private readonly currentOrders: CurrentOrdersService,
     private readonly deadlines: OrderDeadlinesService,
     private readonly cancellations: OrderCancellationsService,
     private readonly clock: Clock,
-  ) {
-    this.selectStatement = `SELECT ${buildSelectList(dataSource, OrderEntity)} FROM orders WHERE id = $1`;
-  }
-
-  /** Returns the buyer's order after applying any deadline that has passed. */
-  async getCurrentOrder(buyerId: string, orderId: string): Promise<OrderEntity> {
-    const order = await this.getStoredOrder(buyerId, orderId);
-    const isStale = await this.deadlines.applyDeadline(order);
-    return isStale ? this.getStoredOrder(buyerId, orderId) : order;
-  }
+  ) {}
 
   async getOrder(buyerId: string, orderId: string): Promise<Order> {
-    const order = await this.getCurrentOrder(buyerId, orderId);
+    const order = await this.currentOrders.getOrder(orderId, buyerId);
     return this.buildView(buyerId, order, await this.listReviews([order]));
   }
 
@@ -54,16 +42,9 @@ export class BuyerOrdersService {
   }
 
   async cancelOrder(buyerId: string, orderId: string): Promise<Order> {
-    const { id } = await this.getCurrentOrder(buyerId, orderId);
+    const { id } = await this.currentOrders.getOrder(orderId, buyerId);
     await this.cancellations.cancelOnRequest({ id, buyerId }, 'buyer');
     return this.getOrder(buyerId, id);
-  }
-
-  private async getStoredOrder(buyerId: string, orderId: string): Promise<OrderEntity> {
-    const orders = await queryPrepared<OrderEntity>(this.dataSource.manager, this.selectStatement, [
-      orderId,
-    ]);
-    return requireFound(orders.find(order => order.buyerId === buyerId));
   }
 
   private async buildView(

@@ -1,9 +1,13 @@
 import { Module } from '@nestjs/common';
 import { PaymentsModule } from '../payments/payments.module.ts';
+import { BackofficeOrdersController } from './backoffice/backoffice-orders.controller.ts';
+import { BackofficeOrdersService } from './backoffice/backoffice-orders.service.ts';
+import { StatementService } from './backoffice/statement.service.ts';
 import { BuyerOrdersService } from './buyer-orders.service.ts';
 import { CheckoutService } from './checkout/checkout.service.ts';
 import { KaspiCallbackController } from './checkout/kaspi-callback.controller.ts';
 import { ReservationsService } from './checkout/reservations.service.ts';
+import { CurrentOrdersService } from './lifecycle/current-orders.service.ts';
 import { OrderCancellationsService } from './lifecycle/order-cancellations.service.ts';
 import { OrderDeadlinesService } from './lifecycle/order-deadlines.service.ts';
 import { OrderJobs } from './lifecycle/order-jobs.ts';
@@ -16,18 +20,26 @@ import { StaffOrdersService } from './staff/staff-orders.service.ts';
 
 @Module({
   imports: [PaymentsModule],
-  controllers: [OrdersController, KaspiCallbackController, StaffOrdersController],
+  controllers: [
+    OrdersController,
+    KaspiCallbackController,
+    StaffOrdersController,
+    BackofficeOrdersController,
+  ],
   providers: [
     OrderRefundsService,
     OrderCancellationsService,
     OrderPaymentsService,
     OrderDeadlinesService,
     OrderJobs,
+    CurrentOrdersService,
     BuyerOrdersService,
     ReservationsService,
     CheckoutService,
     CodeChecksService,
     StaffOrdersService,
+    BackofficeOrdersService,
+    StatementService,
   ],
   exports: [
     BuyerOrdersService,

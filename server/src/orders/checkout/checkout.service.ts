@@ -8,6 +8,7 @@ import { Clock } from '../../ports/clock.ts';
 import { PaymentGatewayError } from '../../ports/payment-gateway.ts';
 import { BuyerOrdersService } from '../buyer-orders.service.ts';
 import type { OrderEntity } from '../entities/order.entity.ts';
+import { CurrentOrdersService } from '../lifecycle/current-orders.service.ts';
 import { OrderCancellationsService } from '../lifecycle/order-cancellations.service.ts';
 import { OrderPaymentsService } from '../lifecycle/order-payments.service.ts';
 import { toBuyerOrder } from '../order.mapper.ts';
@@ -21,6 +22,7 @@ export class CheckoutService {
   constructor(
     private readonly reservations: ReservationsService,
     private readonly buyerOrders: BuyerOrdersService,
+    private readonly currentOrders: CurrentOrdersService,
     private readonly payments: PaymentsService,
     private readonly orderPayments: OrderPaymentsService,
     private readonly cancellations: OrderCancellationsService,
@@ -45,7 +47,7 @@ export class CheckoutService {
 
   /** Returns the order with a valid link, or as paid if the buyer has already paid. */
   async resumePayment(buyerId: string, orderId: string): Promise<Order> {
-    const storedOrder = await this.buyerOrders.getCurrentOrder(buyerId, orderId);
+    const storedOrder = await this.currentOrders.getOrder(orderId, buyerId);
     await this.renewPaymentIfNeeded(storedOrder);
     const order = await this.buyerOrders.getOrder(buyerId, orderId);
     const isTooLate =
