@@ -1,15 +1,19 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { DataSource, type EntityManager, IsNull, LessThanOrEqual } from 'typeorm';
 import type { Page } from '../../../shared/contract/common.ts';
-import { MINUTE_MS, SECOND_MS } from '../../../shared/rules/time.ts';
+import { MINUTE_MS } from '../../../shared/rules/time.ts';
 import { fetchPageByTimestamp, type PageQueryDto } from '../common/pagination.ts';
 import { Clock } from '../ports/clock.ts';
-import { PaymentGateway, PaymentGatewayError } from '../ports/payment-gateway.ts';
+import {
+  MAX_GATEWAY_CALL_DURATION_MS,
+  PaymentGateway,
+  PaymentGatewayError,
+} from '../ports/payment-gateway.ts';
 import { PaymentEntity } from './entities/payment.entity.ts';
 import { RefundEntity } from './entities/refund.entity.ts';
 
-/** Longer than the gateway calls of one attempt, so attempts at one refund do not overlap. */
-const MIN_RETRY_DELAY_MS = 40 * SECOND_MS;
+/** Longer than the three gateway calls of one attempt, so that attempts do not overlap. */
+const MIN_RETRY_DELAY_MS = 4 * MAX_GATEWAY_CALL_DURATION_MS;
 const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
 /** From this attempt on, a failure is logged as an error. */
 const ALERT_ATTEMPT_COUNT = 5;

@@ -1,3 +1,6 @@
+/** No call to a gateway may last longer. Refund retries are spaced on this assumption. */
+export const MAX_GATEWAY_CALL_DURATION_MS = 10_000;
+
 export interface PaymentLink {
   paymentId: string;
   url: string;
