@@ -5,6 +5,9 @@ import type { ContentsCategory, Diet, Offer } from './offers.ts';
 export const OFFER_SORTS = ['distance', 'price', 'pickupStart'] as const;
 export type OfferSort = (typeof OFFER_SORTS)[number];
 
+export const SORT_DIRECTIONS = ['asc', 'desc'] as const;
+export type SortDirection = (typeof SORT_DIRECTIONS)[number];
+
 export const PICKUP_DAYS = ['today', 'tomorrow'] as const;
 export type PickupDay = (typeof PICKUP_DAYS)[number];
 
@@ -34,6 +37,8 @@ export interface CatalogQuery extends OfferFilters, Partial<Coordinates> {
 export interface OfferListQuery extends CatalogQuery, PageQuery {
   /** Defaults to `pickupStart`. `distance` requires `lat` and `lon`. */
   sort?: OfferSort;
+  /** Defaults to `asc`, the only direction for `distance`. */
+  direction?: SortDirection;
 }
 
 export interface CatalogOffer extends Offer {

@@ -19,3 +19,13 @@ export function calculateDistanceKm(from: Coordinates, to: Coordinates): number 
 export function isWithinCity(point: Coordinates, cityCenter: Coordinates): boolean {
   return calculateDistanceKm(point, cityCenter) <= CITY_RADIUS_KM;
 }
+
+/** Returns null when `point` is outside all of `cities`. */
+export function findNearestCity<City extends Coordinates>(
+  point: Coordinates,
+  cities: readonly City[],
+): City | null {
+  const candidates = cities.filter(city => isWithinCity(point, city));
+  candidates.sort((a, b) => calculateDistanceKm(point, a) - calculateDistanceKm(point, b));
+  return candidates[0] ?? null;
+}

@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
+import { CitiesModule } from '../cities/cities.module.ts';
+import { LocationsModule } from '../locations/locations.module.ts';
+import { CatalogController } from './catalog.controller.ts';
+import { CatalogService } from './catalog.service.ts';
 
-@Module({})
+@Module({
+  imports: [CitiesModule, LocationsModule],
+  controllers: [CatalogController],
+  providers: [CatalogService],
+})
 export class CatalogModule {}

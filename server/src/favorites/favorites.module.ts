@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
+import { LocationsModule } from '../locations/locations.module.ts';
+import { FavoritesController } from './favorites.controller.ts';
+import { FavoritesService } from './favorites.service.ts';
 
-@Module({})
+@Module({
+  imports: [LocationsModule],
+  controllers: [FavoritesController],
+  providers: [FavoritesService],
+  exports: [FavoritesService],
+})
 export class FavoritesModule {}

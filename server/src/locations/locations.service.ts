@@ -29,12 +29,7 @@ export class LocationsService {
 
   /** Throws `NOT_FOUND` unless buyers can see the location. */
   async getVisibleLocation(id: string): Promise<LocationEntity> {
-    const [location] = await this.findVisibleLocations([id]);
-    return requireFound(location);
-  }
-
-  findVisibleLocations(ids: string[]): Promise<LocationEntity[]> {
-    return this.selectVisibleLocations().andWhere('location.id = ANY(:ids)', { ids }).getMany();
+    return requireFound(await this.selectVisibleLocations().andWhere({ id }).getOne());
   }
 
   async searchLocations(query: LocationSearchQueryDto): Promise<Page<LocationListItem>> {
@@ -61,6 +56,10 @@ export class LocationsService {
     return toLocationDetail(location, counts.get(location.id) ?? 0, offsetMinutes);
   }
 
+  selectVisibleLocations(manager = this.locations.manager): SelectQueryBuilder<LocationEntity> {
+    return manager.createQueryBuilder(LocationEntity, 'location').where(VISIBLE_LOCATION_CONDITION);
+  }
+
   private async countLiveOffers(ids: string[]): Promise<Map<string, number>> {
     const rows = await this.selectVisibleLocations()
       .innerJoin(OfferEntity, 'offer', 'offer.location_id = location.id')
@@ -71,9 +70,5 @@ export class LocationsService {
       .groupBy('location.id')
       .getRawMany<{ id: string; count: number }>();
     return new Map(rows.map(row => [row.id, row.count]));
-  }
-
-  private selectVisibleLocations(): SelectQueryBuilder<LocationEntity> {
-    return this.locations.createQueryBuilder('location').where(VISIBLE_LOCATION_CONDITION);
   }
 }
