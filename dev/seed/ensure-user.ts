@@ -1,6 +1,7 @@
 import { IsNull } from 'typeorm';
 import type { Role } from '../../shared/contract/accounts.ts';
 import { UserEntity } from '../../server/src/accounts/entities/user.entity.ts';
+import { ALMATY } from '../geography/almaty.ts';
 import type { SeedContext } from './seed-context.ts';
 
 /**
@@ -25,4 +26,9 @@ export async function ensureUser(
       }),
     ));
   return user.id;
+}
+
+/** Returns the id of an account that writes demo reviews and orders. */
+export function ensureDemoBuyer(context: SeedContext, index: number): Promise<string> {
+  return ensureUser(context, `+77000009${String(index).padStart(3, '0')}`, 'buyer', ALMATY.cityId);
 }

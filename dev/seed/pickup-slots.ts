@@ -1,5 +1,5 @@
 import type { PickupWindow } from '../../shared/contract/common.ts';
-import { MAX_OFFER_LIFETIME_MS } from '../../shared/rules/limits.ts';
+import { MAX_OFFER_LIFETIME_MS, RESERVATION_TTL_MS } from '../../shared/rules/limits.ts';
 import { isWindowOpen } from '../../shared/rules/pickup-window.ts';
 import { DAY_MS, getLocalDayStart, HOUR_MS, MINUTE_MS } from '../../shared/rules/time.ts';
 import { getCyclicItem } from './get-cyclic-item.ts';
@@ -76,4 +76,9 @@ export function isWindowInSlot(window: PickupWindow, slot: PickupSlot, nowMs: nu
     case 'tomorrow':
       return Date.parse(window.pickupStart) >= getDayStart(nowMs, 1);
   }
+}
+
+/** A window that ends by this time is too short to try, so the seed treats it as ended. */
+export function getMinPickupEnd(nowMs: number): Date {
+  return new Date(nowMs + RESERVATION_TTL_MS);
 }

@@ -2,7 +2,13 @@ import { MoreThan, Not } from 'typeorm';
 import { OfferEntity } from '../../server/src/offers/entities/offer.entity.ts';
 import { toOfferInput } from '../../server/src/offers/offer.mapper.ts';
 import type { OfferTemplate } from './content/types.ts';
-import { buildSlotWindow, isWindowInSlot, PICKUP_SLOTS, type PickupSlot } from './pickup-slots.ts';
+import {
+  buildSlotWindow,
+  getMinPickupEnd,
+  isWindowInSlot,
+  PICKUP_SLOTS,
+  type PickupSlot,
+} from './pickup-slots.ts';
 import { publishOffer } from './publish-offer.ts';
 import type { SeedContext } from './seed-context.ts';
 import type { DemoLocation } from './seed-locations.ts';
@@ -40,7 +46,7 @@ export async function seedCurrentOffers(
 ): Promise<void> {
   const { manager, nowMs } = context;
   const offers = await manager.findBy(OfferEntity, {
-    pickupEnd: MoreThan(new Date(nowMs)),
+    pickupEnd: MoreThan(getMinPickupEnd(nowMs)),
     status: Not('draft'),
   });
   const listings = locations

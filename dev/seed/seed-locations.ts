@@ -1,10 +1,10 @@
+import type { LocationDetail } from '../../shared/contract/locations.ts';
 import { DAY_MS } from '../../shared/rules/time.ts';
 import { BackofficeLocationsService } from '../../server/src/locations/backoffice-locations.service.ts';
 import { CityEntity } from '../../server/src/cities/entities/city.entity.ts';
 import { LocationEntity } from '../../server/src/locations/entities/location.entity.ts';
 import { StaffLocationService } from '../../server/src/locations/staff-location.service.ts';
 import { OfferEntity } from '../../server/src/offers/entities/offer.entity.ts';
-import type { LocationDetail } from '../../shared/contract/locations.ts';
 import { geocodeAddress } from '../geography/addresses.ts';
 import { ALMATY } from '../geography/almaty.ts';
 import { ASTANA } from '../geography/astana.ts';
@@ -12,7 +12,7 @@ import type { CityGeography } from '../geography/types.ts';
 import { ALMATY_LOCATIONS } from './content/almaty-locations.ts';
 import { ASTANA_LOCATIONS } from './content/astana-locations.ts';
 import { TEST_BAKERY, TEST_PENDING_CAFE } from './content/test-locations.ts';
-import type { LocationTemplate } from './content/types.ts';
+import type { LocationTemplate, OfferTemplate } from './content/types.ts';
 import { ensureUser } from './ensure-user.ts';
 import { drawStorefrontScene } from './pictures/storefront-scenes.ts';
 import { runAtTime, type SeedContext } from './seed-context.ts';
@@ -91,4 +91,13 @@ export function seedLocations(context: SeedContext): Promise<DemoLocation[]> {
     }
     return locations.filter(location => location !== null);
   });
+}
+
+export function findAlmatySeller(
+  locations: DemoLocation[],
+  offer: OfferTemplate,
+): DemoLocation | undefined {
+  return locations.find(
+    ({ cityId, template }) => cityId === ALMATY.cityId && template.offers.includes(offer),
+  );
 }

@@ -25,3 +25,6 @@ export const TEST_PENDING_CAFE: LocationTemplate = {
   offers: [MIXED_OFFERS.coffeeShop],
   reviewStars: [],
 };
+
+/** The test bakery sold this yesterday and has not listed it today, so staff can repeat it. */
+export const YESTERDAY_OFFER = MIXED_OFFERS.familyTea;
