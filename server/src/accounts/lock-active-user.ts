@@ -10,7 +10,7 @@ export async function lockActiveUser(manager: EntityManager, userId: string): Pr
   const user = await manager.findOne(UserEntity, {
     select: { id: true },
     where: { id: userId, deletionRequestedAt: IsNull() },
-    lock: { mode: 'pessimistic_write' },
+    lock: { mode: 'for_no_key_update' },
   });
   if (!user) {
     throw new DomainError('UNAUTHENTICATED');

@@ -27,6 +27,7 @@ const DELETE_UNREFERENCED_PHOTOS = `
     UNION ALL
     SELECT FROM locations JOIN orders ON location_id = locations.id
     WHERE owner_user_id = photo.owner_user_id
+      AND (paid_at IS NOT NULL OR orders.status = 'reserved')
       AND items @> jsonb_build_array(jsonb_build_object('photoUrl', $2 || photo.id))
     OFFSET 0
   )`;
