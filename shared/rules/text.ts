@@ -16,7 +16,7 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
-/** Removes the whitespace and dashes that users type between digit groups. */
+/** Removes the whitespace, dashes and invisible marks of a typed or pasted code. */
 export function normalizeDigitCode(code: string): string {
-  return code.replace(/[\s\p{Pd}]/gu, '');
+  return code.replace(/[\s\p{Pd}\p{Cf}]/gu, '');
 }
