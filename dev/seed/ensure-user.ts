@@ -28,7 +28,8 @@ export async function ensureUser(
   return user.id;
 }
 
-/** Returns the id of an account that writes demo reviews and orders. */
-export function ensureDemoBuyer(context: SeedContext, index: number): Promise<string> {
-  return ensureUser(context, `+77000009${String(index).padStart(3, '0')}`, 'buyer', ALMATY.cityId);
+/** Returns the id of the buyer whose phone number ends in `buyerNumber` (at most 6 digits). */
+export function ensureDemoBuyer(context: SeedContext, buyerNumber: number): Promise<string> {
+  const phone = `+77009${String(buyerNumber).padStart(6, '0')}`;
+  return ensureUser(context, phone, 'buyer', ALMATY.cityId);
 }

@@ -1,5 +1,5 @@
 import { OfferEntity } from '../../server/src/offers/entities/offer.entity.ts';
-import { getReviewText } from './content/review-texts.ts';
+import { buildReviews } from './content/review-texts.ts';
 import { TEST_BUYER_ORDERS } from './content/test-buyer.ts';
 import { TEST_BAKERY, YESTERDAY_OFFER } from './content/test-locations.ts';
 import type { PastOrderTemplate } from './content/types.ts';
@@ -10,37 +10,42 @@ import type { SeedContext } from './seed-context.ts';
 import { type DemoLocation, findAlmatySeller } from './seed-locations.ts';
 
 const REVIEW_PERIOD_DAYS = 20;
+const MAX_REVIEWS_PER_LOCATION = 100;
+const NEWEST_REVIEW_DAYS_AGO = [2, 3, 4, 5, 6];
 
 export interface PastOrder extends PastOrderTemplate {
   location: DemoLocation;
   buyerId: string;
 }
 
-/** The review at index N of every location belongs to demo buyer N. */
-export async function planReviewedOrders(
+/**
+ * Each review has its own buyer, which identifies it across runs and keeps concurrent orders below
+ * the limit on unpaid orders per buyer.
+ */
+function getReviewerNumber({ template }: DemoLocation, reviewIndex: number): number {
+  return Number(template.ownerPhone.slice(-4)) * MAX_REVIEWS_PER_LOCATION + reviewIndex;
+}
+
+export function planReviewedOrders(
   context: SeedContext,
   locations: DemoLocation[],
 ): Promise<PastOrder[]> {
-  const buyerCount = Math.max(0, ...locations.map(({ template }) => template.reviewStars.length));
-  const buyerIds = await Promise.all(
-    Array.from({ length: buyerCount }, (_, index) => ensureDemoBuyer(context, index)),
-  );
-  return locations.flatMap((location, locationIndex) => {
+  const pastOrders = locations.flatMap((location, locationIndex) => {
     const { offers, reviewStars } = location.template;
     const intervalDays = Math.ceil(REVIEW_PERIOD_DAYS / reviewStars.length);
-    return reviewStars.map((stars, index) => {
-      const sameStarsCount = reviewStars.slice(0, index).filter(value => value === stars).length;
-      return {
+    return buildReviews(reviewStars, locationIndex * 3).map(
+      async (review, index): Promise<PastOrder> => ({
         location,
-        buyerId: getCyclicItem(buyerIds, index),
+        buyerId: await ensureDemoBuyer(context, getReviewerNumber(location, index)),
         offer: getCyclicItem(offers, index),
         qty: 1,
-        daysAgo: 2 + (locationIndex % 5) + index * intervalDays,
+        daysAgo: getCyclicItem(NEWEST_REVIEW_DAYS_AGO, locationIndex) + index * intervalDays,
         outcome: 'collected',
-        review: { stars, text: getReviewText(stars, locationIndex * 3 + sameStarsCount) },
-      };
-    });
+        review,
+      }),
+    );
   });
+  return Promise.all(pastOrders);
 }
 
 export function planTestBuyerOrders(locations: DemoLocation[], buyerId: string): PastOrder[] {

@@ -87,13 +87,13 @@ export async function seedCurrentOrders(
     const { pastryOfTheDay, sourdough } = BAKERY_OFFERS;
     const orders: PaidOrder[] = [
       {
-        buyerId: await ensureDemoBuyer(context, 17),
+        buyerId: await ensureDemoBuyer(context, 4817),
         template: pastryOfTheDay,
         qty: 2,
         isCollected: true,
       },
-      { buyerId: await ensureDemoBuyer(context, 4), template: pastryOfTheDay, qty: 1 },
-      { buyerId: await ensureDemoBuyer(context, 21), template: sourdough, qty: 2 },
+      { buyerId: await ensureDemoBuyer(context, 2604), template: pastryOfTheDay, qty: 1 },
+      { buyerId: await ensureDemoBuyer(context, 7321), template: sourdough, qty: 2 },
       { buyerId: testBuyerId, template: pastryOfTheDay, qty: 1 },
     ];
     for (const order of orders) {

@@ -79,7 +79,7 @@ async function ensureLocation(
 /** Creates the missing demo locations and returns those that can sell. */
 export function seedLocations(context: SeedContext): Promise<DemoLocation[]> {
   return runAtTime(context, context.nowMs - LOCATION_AGE_MS, async () => {
-    const locations = [];
+    const locations: (DemoLocation | null)[] = [];
     for (const [city, templates] of CITY_TEMPLATES) {
       if (await context.manager.existsBy(CityEntity, { id: city.cityId, active: true })) {
         locations.push(

@@ -1,3 +1,4 @@
+import type { ReviewInput } from '../../../shared/contract/reviews.ts';
 import { getCyclicItem } from '../get-cyclic-item.ts';
 
 /** A null entry is a rating without text. */
@@ -49,9 +50,20 @@ const CRITICAL_TEXTS = [
   'Кассир не сразу понял, что за код я показываю.',
 ];
 
-export function getReviewText(stars: number, index: number): string | null {
+function selectTexts(stars: number): (string | null)[] {
   if (stars === 5) {
-    return getCyclicItem(FIVE_STAR_TEXTS, index);
+    return FIVE_STAR_TEXTS;
   }
-  return getCyclicItem(stars === 4 ? FOUR_STAR_TEXTS : CRITICAL_TEXTS, index);
+  return stars === 4 ? FOUR_STAR_TEXTS : CRITICAL_TEXTS;
+}
+
+/** Takes consecutive texts from `startIndex`, so that one location's reviews do not repeat. */
+export function buildReviews(reviewStars: number[], startIndex: number): ReviewInput[] {
+  return reviewStars.map((stars, index) => {
+    const texts = selectTexts(stars);
+    const usedCount = reviewStars
+      .slice(0, index)
+      .filter(value => selectTexts(value) === texts).length;
+    return { stars, text: getCyclicItem(texts, startIndex + usedCount) };
+  });
 }
