@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { CitiesModule } from '../cities/cities.module.ts';
+import { LocationsModule } from '../locations/locations.module.ts';
 import { PaymentsModule } from '../payments/payments.module.ts';
 import { BackofficeOrdersController } from './backoffice/backoffice-orders.controller.ts';
 import { BackofficeOrdersService } from './backoffice/backoffice-orders.service.ts';
@@ -19,7 +21,7 @@ import { StaffOrdersController } from './staff/staff-orders.controller.ts';
 import { StaffOrdersService } from './staff/staff-orders.service.ts';
 
 @Module({
-  imports: [PaymentsModule],
+  imports: [CitiesModule, LocationsModule, PaymentsModule],
   controllers: [
     OrdersController,
     KaspiCallbackController,

@@ -6,11 +6,11 @@ import { LATE_PICKUP_TOLERANCE_MS } from '../../../../shared/rules/limits.ts';
 import { countBoxes } from '../../../../shared/rules/pricing.ts';
 import { DAY_MS, getLocalDayStart } from '../../../../shared/rules/time.ts';
 import { UserEntity } from '../../accounts/entities/user.entity.ts';
-import { CityEntity } from '../../cities/entities/city.entity.ts';
-import { getUtcOffsetMinutes } from '../../cities/utc-offset.ts';
+import { CitiesService } from '../../cities/cities.service.ts';
 import { requireFound } from '../../common/domain-error.ts';
 import { fetchPageByTimestamp, type PageQueryDto } from '../../common/pagination.ts';
-import { LocationEntity } from '../../locations/entities/location.entity.ts';
+import type { LocationEntity } from '../../locations/entities/location.entity.ts';
+import { LocationsService } from '../../locations/locations.service.ts';
 import { Clock } from '../../ports/clock.ts';
 import { OrderEntity } from '../entities/order.entity.ts';
 import { OrderCancellationsService } from '../lifecycle/order-cancellations.service.ts';
@@ -24,6 +24,8 @@ const PHONE_SUFFIX_LENGTH = 4;
 export class StaffOrdersService {
   constructor(
     private readonly dataSource: DataSource,
+    private readonly locations: LocationsService,
+    private readonly cities: CitiesService,
     private readonly codeChecks: CodeChecksService,
     private readonly cancellations: OrderCancellationsService,
     private readonly deadlines: OrderDeadlinesService,
@@ -86,17 +88,14 @@ export class StaffOrdersService {
   }
 
   /** Returns the user's location after closing its missed pickups. */
-  private async prepareLocation(ownerUserId: string): Promise<LocationEntity> {
-    const location = requireFound(
-      await this.dataSource.manager.findOneBy(LocationEntity, { ownerUserId }),
-    );
+  private async prepareLocation(userId: string): Promise<LocationEntity> {
+    const location = await this.locations.getOwnLocation(userId);
     await this.deadlines.closeMissedPickups({ locationId: location.id });
     return location;
   }
 
   private async getDayStart({ cityId }: LocationEntity, time: Date): Promise<number> {
-    const { timezone } = await this.dataSource.manager.findOneByOrFail(CityEntity, { id: cityId });
-    return getLocalDayStart(time.getTime(), getUtcOffsetMinutes(timezone, time));
+    return getLocalDayStart(time.getTime(), await this.cities.getUtcOffsetMinutes(cityId, time));
   }
 
   private async buildView(order: OrderEntity): Promise<StaffOrder> {
