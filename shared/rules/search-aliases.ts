@@ -14,5 +14,7 @@ export const SEARCH_ALIASES: readonly (readonly string[])[] = [
   ['pizza', 'пицца'],
   ['sandwich', 'сэндвич'],
   ['soup', 'суп'],
+  ['surprise', 'сюрприз', 'тосынсый'],
+  ['tatti', 'тэтти'],
   ['yolka', 'ёлка'],
 ];

@@ -22,6 +22,7 @@ const SPELLING_REPLACEMENTS: [RegExp, string][] = [
   [/x/g, 'ks'],
   [/w/g, 'v'],
   [/y/g, 'i'],
+  [/tsts/g, 'ts'],
   [/i+e/g, 'e'],
   [/ui+/g, 'u'],
   [/([a-z])\1+/g, '$1'],

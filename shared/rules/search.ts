@@ -6,7 +6,7 @@ const MIN_INFIX_LENGTH = 4;
 /** Shorter stems are one edit away from unrelated words, as «торт» is from «тост». */
 const TYPO_TOLERANT_STEM = /^[a-z]{5,20}$/;
 /** Common Russian, Kazakh and English endings as search keys, after a stem of 3 or more letters. */
-const INFLECTED_KEY = /^(.{3,}?)(?:ami|aia|ogo|o[eimv]|[ai]h|[ldt][ae]r|e?s|[aeiou])$/;
+const INFLECTED_KEY = /^(.{3,}?)(?:ami|ogo|ovi|(?:ov)?aia|o[eimv]|[ai]h|[ldt][ae]r|e?s|[aeiou])$/;
 
 /** Markers keep the kinds of term apart. A term without a marker starts at a word boundary. */
 const SUFFIX_MARKER = '-';
@@ -23,14 +23,19 @@ function getStem(key: string): string {
   return key.replace(INFLECTED_KEY, '$1');
 }
 
+/** The first letter is masked instead of deleted, which keeps «банан» apart from «ананас». */
+function deleteLetter(stem: string, index: number): string {
+  return (index === 0 ? '?' : stem.slice(0, index)) + stem.slice(index + 1);
+}
+
 /**
- * Two words share a variant when they differ by an ending and at most one missing, extra, wrong
- * or transposed letter (the symmetric delete algorithm).
+ * Two words share a variant when they differ by an ending and by a missing, extra, wrong or
+ * transposed letter (the symmetric delete algorithm).
  */
 function buildVariantTerms(key: string): string[] {
   const stem = getStem(key);
   const deletions = TYPO_TOLERANT_STEM.test(stem)
-    ? Array.from(stem, (_letter, index) => stem.slice(0, index) + stem.slice(index + 1))
+    ? Array.from(stem, (_letter, index) => deleteLetter(stem, index))
     : [];
   return [...new Set([key, stem, ...deletions])].map(variant => VARIANT_MARKER + variant);
 }

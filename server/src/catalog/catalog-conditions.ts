@@ -1,4 +1,5 @@
 import type { CatalogQuery } from '../../../shared/contract/catalog.ts';
+import { type Diet, DIETS } from '../../../shared/contract/offers.ts';
 import { EARTH_RADIUS_KM } from '../../../shared/rules/geo.ts';
 import { DAY_MS, getLocalDayStart } from '../../../shared/rules/time.ts';
 import type { SqlParameters } from './sql-parameters.ts';
@@ -11,6 +12,12 @@ export interface CatalogRequest<Query extends CatalogQuery = CatalogQuery> {
   now: Date;
   utcOffsetMinutes: number;
 }
+
+const SATISFYING_DIETS: Record<Diet, Diet[]> = {
+  halal: ['halal'],
+  vegetarian: ['vegetarian', 'vegan'],
+  vegan: ['vegan'],
+};
 
 /** Converts a great-circle distance to the distance between two unit vectors. */
 function toChordLength(distanceKm: number): number {
@@ -54,11 +61,12 @@ export function buildOfferCondition(parameters: SqlParameters, request: CatalogR
       dayStart => `offer.pickup_end > (SELECT ${dayStart})
         AND offer.pickup_start < ${dayStart} + interval '24 hours'`,
     ),
-    parameters.bindFilter(
-      query.diet,
-      'text[]',
-      diets => `${diets} <@ (
-        offer.diets || CASE WHEN 'vegan' = ANY(offer.diets) THEN ARRAY['vegetarian'] END)`,
+    ...DIETS.map(diet =>
+      parameters.bindFilter(
+        query.diet?.includes(diet) ? SATISFYING_DIETS[diet] : undefined,
+        'text[]',
+        diets => `offer.diets && ${diets}`,
+      ),
     ),
     parameters.bindFilter(
       toSearchQuery(query.q),
@@ -74,6 +82,8 @@ export function buildLocationCondition(
   { query, userId }: CatalogRequest,
 ): string {
   const position = bindPosition(parameters, query);
+  const maxChordLength =
+    query.maxDistanceKm === undefined ? undefined : toChordLength(query.maxDistanceKm);
   return [
     VISIBLE_LOCATION_CONDITION,
     parameters.bindFilter(
@@ -87,12 +97,17 @@ export function buildLocationCondition(
       'uuid',
       id => `location.id = ANY(ARRAY(SELECT location_id FROM favorites WHERE user_id = ${id}))`,
     ),
-    // The bounding box is redundant, but only it can use the index.
     parameters.bindFilter(
-      query.maxDistanceKm === undefined ? undefined : toChordLength(query.maxDistanceKm),
+      maxChordLength,
       'float8',
-      chordLength => `location.unit_vector <-> ${position} <= ${chordLength}
-        AND location.unit_vector <@ cube_enlarge(${position}, ${chordLength}, 3)`,
+      chordLength => `location.unit_vector <-> ${position} <= ${chordLength}`,
+    ),
+    // This bounding box is redundant but indexable. A search omits it, because the planner would
+    // prefer it to the search index even when it covers the whole city.
+    parameters.bindFilter(
+      query.q ? undefined : maxChordLength,
+      'float8',
+      chordLength => `location.unit_vector <@ cube_enlarge(${position}, ${chordLength}, 3)`,
     ),
   ].join(' AND ');
 }

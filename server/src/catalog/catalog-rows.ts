@@ -45,11 +45,11 @@ export function toCatalogOffer(
   now: Date,
   utcOffsetMinutes: number,
 ): CatalogOffer {
-  return {
-    ...toOffer(row, now, utcOffsetMinutes),
-    location: { ...toLocationSummary(row), id: row.locationId },
+  // Spreading would copy every field of every row on the hottest route.
+  return Object.assign(toOffer(row, now, utcOffsetMinutes), {
+    location: Object.assign(toLocationSummary(row), { id: row.locationId }),
     distanceKm: getDistanceKm(position, row),
-  };
+  });
 }
 
 export function toMapPin(row: MapPinRow, utcOffsetMinutes: number): MapPin {

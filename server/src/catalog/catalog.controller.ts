@@ -5,12 +5,12 @@ import { API_PATHS } from '../../../shared/contract/paths.ts';
 import { CurrentUserId, IdParam } from '../common/request-params.ts';
 import { CatalogService } from './catalog.service.ts';
 import {
-  CatalogQueryDto,
   LocationOffersQueryDto,
   OfferListQueryDto,
   PositionQueryDto,
 } from './dto/catalog-query.dto.ts';
 
+/** The count and the map pins accept the list's query string and ignore its sort and paging. */
 @Controller()
 export class CatalogController {
   constructor(private readonly catalog: CatalogService) {}
@@ -26,7 +26,7 @@ export class CatalogController {
   @Get(API_PATHS.offerCount)
   countOffers(
     @CurrentUserId() userId: string,
-    @Query() query: CatalogQueryDto,
+    @Query() query: OfferListQueryDto,
   ): Promise<OfferCount> {
     return this.catalog.countOffers(userId, query);
   }
@@ -39,7 +39,7 @@ export class CatalogController {
   @Get(API_PATHS.mapPins)
   listMapPins(
     @CurrentUserId() userId: string,
-    @Query() query: CatalogQueryDto,
+    @Query() query: OfferListQueryDto,
   ): Promise<Page<MapPin>> {
     return this.catalog.listMapPins(userId, query);
   }

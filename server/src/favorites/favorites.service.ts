@@ -3,7 +3,7 @@ import { DataSource, type EntityManager, type SelectQueryBuilder } from 'typeorm
 import type { Page } from '../../../shared/contract/common.ts';
 import type { LocationListItem } from '../../../shared/contract/locations.ts';
 import { MAX_FAVORITE_COUNT } from '../../../shared/rules/limits.ts';
-import { UserEntity } from '../accounts/entities/user.entity.ts';
+import { lockActiveUser } from '../accounts/lock-active-user.ts';
 import { DomainError } from '../common/domain-error.ts';
 import type { LocationEntity } from '../locations/entities/location.entity.ts';
 import { LocationsService } from '../locations/locations.service.ts';
@@ -30,10 +30,7 @@ export class FavoritesService {
     await this.locations.getVisibleLocation(locationId);
     await this.dataSource.transaction(async manager => {
       // The lock keeps concurrent requests of one user within the limit.
-      await manager.findOne(UserEntity, {
-        where: { id: userId },
-        lock: { mode: 'for_no_key_update' },
-      });
+      await lockActiveUser(manager, userId);
       if (await manager.existsBy(FavoriteEntity, { userId, locationId })) {
         return;
       }

@@ -36,7 +36,10 @@ export class LocationsService {
     const builder = this.selectVisibleLocations().andWhere({ cityId: query.cityId });
     const searchQuery = toSearchQuery(query.q);
     if (searchQuery !== undefined) {
-      builder.andWhere('location.search_vector @@ CAST(:searchQuery AS tsquery)', { searchQuery });
+      // Without the sub-select, the planner overestimates prefix matches and skips the index.
+      builder.andWhere('location.search_vector @@ (SELECT CAST(:searchQuery AS tsquery))', {
+        searchQuery,
+      });
     }
     const { items, nextCursor } = await fetchPageByTimestamp(builder, 'createdAt', 'ASC', query);
     return { items: await this.buildListItems(items), nextCursor };

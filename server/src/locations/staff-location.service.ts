@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import type { LocationDetail, LocationInput } from '../../../shared/contract/locations.ts';
 import { requiresReapproval, validateLocation } from '../../../shared/rules/location.ts';
-import { UserEntity } from '../accounts/entities/user.entity.ts';
+import { lockActiveUser } from '../accounts/lock-active-user.ts';
 import { toSearchVector } from '../catalog/text-search.ts';
 import { CityEntity } from '../cities/entities/city.entity.ts';
 import { CitiesService } from '../cities/cities.service.ts';
@@ -32,10 +32,7 @@ export class StaffLocationService {
   async createLocation(userId: string, input: LocationInput): Promise<LocationDetail> {
     await this.dataSource.transaction(async manager => {
       // The lock serializes concurrent requests of one user.
-      await manager.findOne(UserEntity, {
-        where: { id: userId },
-        lock: { mode: 'for_no_key_update' },
-      });
+      await lockActiveUser(manager, userId);
       if (await manager.existsBy(LocationEntity, { ownerUserId: userId })) {
         throw new DomainError('LOCATION_ALREADY_EXISTS');
       }

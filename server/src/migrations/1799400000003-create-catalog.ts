@@ -73,6 +73,8 @@ export class CreateCatalog1799400000003 implements MigrationInterface {
       CREATE INDEX offers_live_start ON offers (city_id, pickup_start, id) WHERE status = 'live';
       CREATE INDEX offers_live_search ON offers USING gin (search_vector)
         WITH (fastupdate = off) WHERE status = 'live';
+      CREATE INDEX offers_live_diets ON offers USING gin (diets)
+        WITH (fastupdate = off) WHERE status = 'live';
       CREATE INDEX offers_published_end ON offers (pickup_end)
         WHERE status IN ('live', 'paused', 'sold_out');
 

@@ -33,13 +33,12 @@ export function toOfferInput(offer: OfferInputColumns): Required<OfferInput> {
 }
 
 export function toOffer(offer: OfferRow, now: Date, utcOffsetMinutes: number): Offer {
-  return {
+  return Object.assign(toOfferInput(offer), {
     id: offer.id,
     locationId: offer.locationId,
-    ...toOfferInput(offer),
     stockRemaining: offer.stockRemaining,
     status: resolveOfferStatus(offer, now),
     utcOffsetMinutes,
     updatedAt: offer.updatedAt.toISOString(),
-  };
+  });
 }

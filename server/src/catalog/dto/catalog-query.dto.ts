@@ -48,7 +48,7 @@ export class PositionQueryDto implements Partial<Coordinates> {
   lon?: number;
 }
 
-export class CatalogQueryDto extends PositionQueryDto implements CatalogQuery {
+class CatalogQueryDto extends PositionQueryDto implements CatalogQuery {
   @CityIdField()
   cityId!: string;
 

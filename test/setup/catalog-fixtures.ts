@@ -3,7 +3,13 @@ import { toSearchVector } from '../../server/src/catalog/text-search.ts';
 import { LocationEntity } from '../../server/src/locations/entities/location.entity.ts';
 import { OfferEntity } from '../../server/src/offers/entities/offer.entity.ts';
 import { buildOfferSearchVector } from '../../server/src/offers/offer-search-index.ts';
-import { buildLocationInput, buildOfferInput, TEST_START_TIME } from '../setup/api-driver.ts';
+import { buildLocationInput, buildOfferInput, TEST_START_TIME } from './api-driver.ts';
+import { test as serverTest } from './test-server.ts';
+
+export const test = serverTest.extend({
+  staff: async ({ api }, use) => use(await api.createStaff()),
+  buyer: async ({ api }, use) => use(await api.signIn()),
+});
 
 /** Inserts one active location without an owner per element of `overrides`. */
 export async function insertLocations(dataSource, overrides) {
