@@ -1,0 +1,56 @@
+export const LIGHT_PALETTE = {
+  background: '#FAF7F2',
+  surface: '#FFFFFF',
+  surfaceMuted: '#F3EDE4',
+  divider: '#E8E2DA',
+  inputBorder: '#8F847C',
+  strong: '#1C1512',
+  body: '#3D322C',
+  muted: '#70655E',
+  /** Text and icons on an `accent`, `strong` or status color fill. */
+  inverse: '#FFFFFF',
+  accent: '#AD4C22',
+  accentTint: '#FFF0E8',
+  success: '#566B49',
+  successTint: '#EDF3EA',
+  danger: '#B23636',
+  dangerTint: '#FDEAEA',
+  warning: '#82620F',
+  warningTint: '#FFF8E6',
+  info: '#386A88',
+  infoTint: '#E8F2F8',
+  rating: '#B9820C',
+  /** A card that is dark in both color schemes. Its text is `onFeature` or `featureAccent`. */
+  feature: '#2A1F19',
+  onFeature: '#FAF7F2',
+  featureAccent: '#F2C572',
+};
+
+export type ColorName = keyof typeof LIGHT_PALETTE;
+export type Palette = Record<ColorName, string>;
+
+export const DARK_PALETTE: Palette = {
+  background: '#171210',
+  surface: '#241D19',
+  surfaceMuted: '#302722',
+  divider: '#3B312B',
+  inputBorder: '#85786F',
+  strong: '#FAF4EC',
+  body: '#E4DAD0',
+  muted: '#B0A399',
+  inverse: '#1C1512',
+  accent: '#EE9468',
+  accentTint: '#3D251A',
+  success: '#A5C193',
+  successTint: '#25301F',
+  danger: '#F29A94',
+  dangerTint: '#402020',
+  warning: '#E3C067',
+  warningTint: '#372D14',
+  info: '#93C2DE',
+  infoTint: '#1C2C37',
+  rating: '#E9B949',
+  feature: '#3A2A20',
+  onFeature: '#FAF7F2',
+  featureAccent: '#F2C572',
+};
