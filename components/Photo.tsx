@@ -1,0 +1,62 @@
+import { clsx } from 'clsx';
+import { Image } from 'expo-image';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePorts } from '../contexts/PortsContext';
+import { useIsOffline } from '../hooks/useIsOffline';
+import type { PhotoSize } from '../shared/contract/photos';
+import { TONES } from '../theme/tones';
+import { type Category, CATEGORY_APPEARANCE } from './categoryAppearance';
+import CategoryArtwork from './CategoryArtwork';
+
+interface PhotoProps {
+  url: string | null | undefined;
+  /** Selects the placeholder color, and the artwork shown when there is no photo or it fails to load. */
+  category: Category;
+  size?: PhotoSize;
+  /** Must set the dimensions. */
+  className: string;
+}
+
+/** A public offer or location photo. Decorative: screen readers skip it. */
+export default function Photo({
+  url,
+  category,
+  size = 'card',
+  className,
+}: PhotoProps): ReactElement {
+  const { apiClient } = usePorts();
+  const isOffline = useIsOffline();
+  const [failure, setFailure] = useState<{ uri: string; wasOffline: boolean }>();
+  const source = useMemo(
+    () => (url ? apiClient.getPhotoSource(url, size, false) : null),
+    [apiClient, url, size],
+  );
+  // A connectivity change retries the load.
+  const hasFailed = failure?.uri === source?.uri && failure?.wasOffline === isOffline;
+
+  return (
+    <View
+      aria-hidden
+      className={clsx(
+        'overflow-hidden',
+        TONES[CATEGORY_APPEARANCE[category].tone].backgroundClassName,
+        className,
+      )}
+    >
+      {source && !hasFailed ? (
+        <Image
+          source={source}
+          recyclingKey={source.uri}
+          alt=""
+          contentFit="cover"
+          transition={150}
+          onError={() => setFailure({ uri: source.uri, wasOffline: isOffline })}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <CategoryArtwork category={category} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function useCart(): { boxCount: number } {
+  return { boxCount: 0 };
+}

@@ -1,0 +1,3 @@
+export default function CatalogScreen(): null {
+  return null;
+}

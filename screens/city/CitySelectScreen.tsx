@@ -1,0 +1,3 @@
+export default function CitySelectScreen(): null {
+  return null;
+}

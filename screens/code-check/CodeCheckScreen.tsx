@@ -1,0 +1,3 @@
+export default function CodeCheckScreen(): null {
+  return null;
+}

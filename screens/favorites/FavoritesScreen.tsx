@@ -1,0 +1,3 @@
+export default function FavoritesScreen(): null {
+  return null;
+}

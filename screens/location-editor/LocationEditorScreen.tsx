@@ -1,0 +1,3 @@
+export default function LocationEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function LocationDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function OfferEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function OfferDetailScreen(): null {
+  return null;
+}

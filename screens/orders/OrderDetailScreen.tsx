@@ -1,0 +1,3 @@
+export default function OrderDetailScreen(): null {
+  return null;
+}

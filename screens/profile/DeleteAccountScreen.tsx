@@ -1,0 +1,3 @@
+export default function DeleteAccountScreen(): null {
+  return null;
+}

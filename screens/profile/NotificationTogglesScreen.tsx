@@ -1,0 +1,3 @@
+export default function NotificationTogglesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function StaffHomeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function NewSupportThreadScreen(): null {
+  return null;
+}

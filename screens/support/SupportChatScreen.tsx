@@ -1,0 +1,3 @@
+export default function SupportChatScreen(): null {
+  return null;
+}

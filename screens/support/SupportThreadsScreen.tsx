@@ -1,0 +1,3 @@
+export default function SupportThreadsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export interface CodeScannerProps {
+  onScan: (value: string) => void;
+}

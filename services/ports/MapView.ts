@@ -1,0 +1,5 @@
+import type { Coordinates } from '../../shared/contract/common';
+
+export interface MapViewProps {
+  center: Coordinates;
+}

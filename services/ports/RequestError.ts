@@ -1,0 +1,21 @@
+import type { ErrorBody } from '../../shared/contract/errors';
+
+/** Only `response` has a `body`. After the other kinds the server may still have applied the request. */
+export type RequestFailureKind = 'response' | 'timeout' | 'unreachable';
+
+export class RequestError extends Error {
+  readonly kind: RequestFailureKind;
+  readonly body?: ErrorBody;
+
+  constructor(kind: RequestFailureKind, body?: ErrorBody) {
+    super(`API request failed: ${body?.code ?? kind}`);
+    this.name = 'RequestError';
+    this.kind = kind;
+    this.body = body;
+  }
+}
+
+/** Returns the server's error response, or undefined when `error` is any other failure. */
+export function getErrorBody(error: unknown): ErrorBody | undefined {
+  return error instanceof RequestError ? error.body : undefined;
+}

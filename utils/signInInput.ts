@@ -1,0 +1,17 @@
+import { SIGN_IN_CODE_LENGTH } from '../shared/rules/limits';
+
+const NATIONAL_DIGIT_COUNT = 10;
+
+/**
+ * Returns the digits that follow +7. A typed or pasted prefix (8, 7 or +7) is removed. Extra digits
+ * are kept, so that a wrong number fails validation instead of being truncated to another number.
+ */
+export function extractNationalDigits(input: string): string {
+  const digits = input.replace(/\D/g, '').replace(/^8(?=\d)/, '');
+  return digits.length > NATIONAL_DIGIT_COUNT ? digits.replace(/^7(?=7)/, '') : digits;
+}
+
+/** Returns the code from typed digits or from a pasted SMS, where it is the first number. */
+export function extractSignInCode(input: string): string {
+  return input.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+}
