@@ -1,12 +1,5 @@
-import { config as loadDotenv } from 'dotenv';
-import { createDatabaseIfMissing } from './database-admin.ts';
-import { parseDevConfig } from './dev-config.ts';
-import { DevPorts } from './dev-ports.ts';
-import { startDevServer } from './start-dev-server.ts';
+import { exitWithError } from '../startup-errors.ts';
+import { runDevApi } from './run-dev-api.ts';
 
-loadDotenv({ quiet: true });
-const config = parseDevConfig(process.env);
-await createDatabaseIfMissing(config.DATABASE_URL);
-const app = await startDevServer(config, new DevPorts());
-app.enableShutdownHooks();
-console.log(`API: ${await app.getUrl()}`);
+const { summary } = await runDevApi().catch(exitWithError);
+console.log(summary);

@@ -1,0 +1,3 @@
+export default function BrowserMapView(): null {
+  return null;
+}

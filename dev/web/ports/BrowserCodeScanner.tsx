@@ -1,0 +1,3 @@
+export default function BrowserCodeScanner(): null {
+  return null;
+}

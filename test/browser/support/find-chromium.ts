@@ -1,0 +1,17 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { config as loadDotenv } from 'dotenv';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+export function findChromium() {
+  loadDotenv({ quiet: true });
+  const candidates = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap(directory => EXECUTABLE_NAMES.map(name => path.join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH || candidates.find(existsSync);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH: install it or set CHROMIUM_PATH to its executable.');
+  }
+  return executablePath;
+}
