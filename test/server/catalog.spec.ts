@@ -176,6 +176,14 @@ test('an invalid query names the parameter', async ({ buyer }) => {
   }
 });
 
+test('a subnormal coordinate causes no underflow', async ({ api, staff, buyer }) => {
+  await api.publishOffer(staff);
+
+  expect(await listAllOffers(buyer, { sort: 'distance', lat: 89.99999, lon: 1e-320 })).toHaveLength(
+    1,
+  );
+});
+
 test('an unknown city is rejected', async ({ buyer }) => {
   await expect(listAllOffers(buyer, { cityId: 'atlantis' })).rejects.toThrow('CITY_UNAVAILABLE');
 });

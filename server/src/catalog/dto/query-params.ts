@@ -14,12 +14,17 @@ const BOOLEANS = new Map<unknown, boolean>([
   ['0', false],
 ]);
 
+/** Rounding removes subnormal numbers, for which PostgreSQL's arithmetic raises an underflow. */
+const MAX_DECIMAL_PLACES = 12;
+
 /** A blank value counts as absent, where `Number` would return 0. */
+function parseNumberParam({ value }: RawParam): number | undefined {
+  const isBlank = String(value).trim() === '';
+  return isBlank ? undefined : Number(Number(value).toFixed(MAX_DECIMAL_PLACES));
+}
+
 export function NumberParam(): PropertyDecorator {
-  return applyDecorators(
-    Transform(({ value }: RawParam) => (String(value).trim() === '' ? undefined : Number(value))),
-    IsNumber(),
-  );
+  return applyDecorators(Transform(parseNumberParam), IsNumber());
 }
 
 export function BooleanParam(): PropertyDecorator {
