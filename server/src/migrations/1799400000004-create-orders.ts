@@ -30,18 +30,16 @@ export class CreateOrders1799400000004 implements MigrationInterface {
         cancelled_at timestamptz(3),
         refunded_at timestamptz(3),
         earned_at timestamptz(3),
-        idempotency_key text,
+        idempotency_hash bytea UNIQUE,
         code_check_key text,
         CONSTRAINT orders_paid_has_code CHECK (status <> 'paid' OR pickup_code IS NOT NULL)
       );
       CREATE UNIQUE INDEX orders_active_code ON orders (location_id, pickup_code)
         WHERE status = 'paid';
-      CREATE UNIQUE INDEX orders_idempotency ON orders (idempotency_key, buyer_id);
       CREATE INDEX orders_buyer ON orders (buyer_id, created_at, id);
       CREATE INDEX orders_buyer_active ON orders (buyer_id, created_at, id)
         WHERE status IN ('reserved', 'paid') OR refund_pending;
-      CREATE INDEX orders_buyer_reserved ON orders (buyer_id, reserved_until)
-        WHERE status = 'reserved';
+      CREATE INDEX orders_buyer_reserved ON orders (buyer_id) WHERE status = 'reserved';
       CREATE INDEX orders_location_active ON orders (location_id)
         WHERE status IN ('reserved', 'paid') OR refund_pending;
       CREATE INDEX orders_location_window ON orders (location_id, pickup_end)

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import type { OrderInput } from '../../../../shared/contract/orders.ts';
@@ -40,7 +41,7 @@ export class ReservationsService {
   ) {
     this.insertStatement = `
       WITH reserved_stock AS (${buildStockUpdate('reserve')})
-      INSERT INTO orders (status, created_at, reserved_until, buyer_id, idempotency_key,
+      INSERT INTO orders (status, created_at, reserved_until, buyer_id, idempotency_hash,
         location_id, location_snapshot, items, subtotal_kzt, fee_kzt, total_kzt,
         pickup_start, pickup_end, utc_offset_minutes)
       VALUES ('reserved', $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
@@ -49,9 +50,13 @@ export class ReservationsService {
 
   /** Reserves all items or none. Lock order: the buyer, the location (shared), offers by id. */
   reserveOrder(buyerId: string, input: OrderInput, idempotencyKey?: string): Promise<Reservation> {
+    const idempotencyHash =
+      idempotencyKey === undefined
+        ? null
+        : hash('sha256', `${buyerId}:${idempotencyKey}`, 'buffer');
     return this.dataSource.transaction(async manager => {
       await this.lockBuyer(manager, buyerId);
-      const buyerState = await this.getBuyerState(manager, buyerId, idempotencyKey);
+      const buyerState = await this.getBuyerState(manager, buyerId, idempotencyHash);
       if (buyerState.replayedOrderId !== null) {
         const order = await manager.findOneByOrFail(OrderEntity, {
           id: buyerState.replayedOrderId,
@@ -64,7 +69,7 @@ export class ReservationsService {
       if (buyerState.unpaidOrderCount >= MAX_UNPAID_ORDER_COUNT) {
         throw new DomainError('TOO_MANY_UNPAID_ORDERS');
       }
-      const order = await this.createOrder(manager, buyerId, input, idempotencyKey);
+      const order = await this.createOrder(manager, buyerId, input, idempotencyHash);
       return { order, isReplay: false };
     });
   }
@@ -85,15 +90,15 @@ export class ReservationsService {
   private async getBuyerState(
     manager: EntityManager,
     buyerId: string,
-    idempotencyKey?: string,
+    idempotencyHash: Buffer | null,
   ): Promise<BuyerState> {
     const [buyerState] = await queryPrepared<BuyerState>(
       manager,
       `SELECT
-         (SELECT id FROM orders WHERE buyer_id = $1 AND idempotency_key = $2) AS "replayedOrderId",
+         (SELECT id FROM orders WHERE idempotency_hash = $2) AS "replayedOrderId",
          count(*)::integer AS "unpaidOrderCount"
        FROM orders WHERE buyer_id = $1 AND status = 'reserved' AND reserved_until > $3`,
-      [buyerId, idempotencyKey, this.clock.now()],
+      [buyerId, idempotencyHash, this.clock.now()],
     );
     return requireFound(buyerState);
   }
@@ -102,7 +107,7 @@ export class ReservationsService {
     manager: EntityManager,
     buyerId: string,
     input: OrderInput,
-    idempotencyKey?: string,
+    idempotencyHash: Buffer | null,
   ): Promise<OrderEntity> {
     const offers = await lockCartOffers(manager, input.items);
     const now = this.clock.now();
@@ -111,7 +116,7 @@ export class ReservationsService {
       ...buildStockParameters(draft.items, now),
       new Date(now.getTime() + RESERVATION_TTL_MS),
       buyerId,
-      idempotencyKey,
+      idempotencyHash,
       draft.locationId,
       JSON.stringify(draft.locationSnapshot),
       JSON.stringify(draft.items),

@@ -86,9 +86,9 @@ export class OrderEntity {
   @Column('timestamptz', { nullable: true })
   earnedAt!: Date | null;
 
-  /** `Idempotency-Key` of the request that created the order. */
-  @Column('text', { nullable: true })
-  idempotencyKey!: string | null;
+  /** SHA-256 of the buyer id and the `Idempotency-Key` of the request that created the order. */
+  @Column('bytea', { nullable: true })
+  idempotencyHash!: Buffer | null;
 
   /** `Idempotency-Key` of the code check that collected the order. */
   @Column('text', { nullable: true })
