@@ -40,8 +40,8 @@ export async function runDevApi(): Promise<RunningDevApi> {
   const hasDemoData = process.env.SEED !== 'none';
   const app = await createDevServer(config, ports);
   if (hasDemoData) {
-    // Before `listen`, so that no request or job runs while the seed moves the clock.
-    await seedDemoData(app, ports);
+    // Before `listen`, so that no request is served while the seed moves the clock.
+    await seedDemoData(await app.init(), ports);
   }
   await app.listen(config.PORT, config.HOST);
 
