@@ -1,0 +1,16 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { usePorts } from '../../contexts/PortsContext';
+import { cacheKeys } from '../../services/query/cacheKeys';
+import type { CatalogQuery } from '../../shared/contract/catalog';
+import { MINUTE_MS } from '../../shared/rules/time';
+
+export function useOfferCountQuery(query: CatalogQuery, enabled: boolean): UseQueryResult<number> {
+  const { apiClient } = usePorts();
+  return useQuery({
+    queryKey: cacheKeys.catalog.offerCount(query),
+    queryFn: async () => (await apiClient.countOffers(query)).count,
+    placeholderData: keepPreviousData,
+    refetchInterval: MINUTE_MS,
+    enabled,
+  });
+}
