@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import type { SignInResponse } from '../shared/contract/accounts';
 import { EventEmitter } from '../utils/EventEmitter';
 import type { AppPorts } from './ports/AppPorts';
@@ -52,6 +53,8 @@ export class SessionManager {
       this.ports.tokenStorage.deleteToken(),
       deleteSessionData(),
       this.ports.notifications.clearNotifications(),
+      Image.clearMemoryCache(),
+      Image.clearDiskCache(),
     ]);
   }
 

@@ -14,6 +14,9 @@ await Promise.all([loadFonts(), applyPendingSessionSwitch()]);
 // Lets the screen sweep change the language without leaving the screen under test.
 Object.assign(window, { saveLanguagePreference });
 
+// Desktop browsers have no share sheet.
+navigator.share ??= data => Promise.resolve(window.alert(`On a phone this shares:\n${data?.text}`));
+
 i18n.on('languageChanged', language => {
   document.documentElement.lang = language;
 });

@@ -20,6 +20,8 @@ export interface SupportMessage {
   text: string;
   photoUrl: string | null;
   sentAt: IsoDateTime;
+  /** The key of a user's message, by which a client recognizes it after a lost response. */
+  idempotencyKey: string | null;
 }
 
 export interface SupportThread {

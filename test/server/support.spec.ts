@@ -36,6 +36,7 @@ test('a new thread is open and holds its first message', async ({ buyer }) => {
       from: 'user',
       text: 'Есік жабық\n<b>болды</b>',
       photoUrl: null,
+      idempotencyKey: null,
       sentAt: expect.stringMatching(/^2030-01-07T07:/),
     },
   });

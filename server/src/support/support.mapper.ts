@@ -20,6 +20,7 @@ export function toSupportMessage(message: SupportMessageEntity): SupportMessage 
     text: message.text,
     photoUrl: message.photoUrl,
     sentAt: message.sentAt.toISOString(),
+    idempotencyKey: message.sender === 'user' ? (message.idempotencyKey ?? null) : null,
   };
 }
 

@@ -58,6 +58,12 @@ export function inspectLayout() {
       .filter(
         element => element.matches(CONTROL_SELECTOR) && !element.closest('[aria-hidden=true]'),
       )
+      // The touch target of a switch is the pressable row around it.
+      .map(
+        element =>
+          (element.matches('input[role=switch]') && element.parentElement.closest('[tabindex]')) ||
+          element,
+      )
       .filter(element => Math.min(element.offsetWidth, element.offsetHeight) < MIN_TARGET_SIZE)
       .map(element => element.getAttribute('aria-label') ?? element.textContent),
   };
