@@ -6,7 +6,7 @@ export type TabParamList = {
   Map: { locationId?: string } | undefined;
   Cart: undefined;
   Orders: undefined;
-  StaffHome: undefined;
+  StaffHome: { section?: 'offers' | 'orders' } | undefined;
   CodeCheck: undefined;
   Profile: undefined;
 };

@@ -5,7 +5,8 @@ export function inspectLayout() {
     ':is([role=button], [role=link], [role=tab], [role=radio], [role=checkbox], [role=switch], input, textarea)';
   const root = [...document.querySelectorAll('body [aria-modal=true]')].at(-1) ?? document.body;
   const isVisible = element =>
-    element.checkVisibility({ visibilityProperty: true }) && !element.closest('[inert]');
+    element.checkVisibility({ visibilityProperty: true }) &&
+    !element.closest('[inert], [data-dev-tool]');
 
   function getTextRects(node, start = 0, end = node.length) {
     const range = document.createRange();
