@@ -7,6 +7,7 @@ import { lockActiveUser } from '../accounts/lock-active-user.ts';
 import { assertNoFieldErrors, DomainError, requireFound } from '../common/domain-error.ts';
 import { fetchPageByTimestamp, mapPage, type PageQueryDto } from '../common/pagination.ts';
 import { LocationEntity } from '../locations/entities/location.entity.ts';
+import { LocationsService } from '../locations/locations.service.ts';
 import { OrderEntity } from '../orders/entities/order.entity.ts';
 import { Clock } from '../ports/clock.ts';
 import { ReviewEntity } from './entities/review.entity.ts';
@@ -18,6 +19,7 @@ export class ReviewsService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
+    private readonly locations: LocationsService,
   ) {}
 
   async createReview(buyerId: string, orderId: string, input: ReviewInput): Promise<OwnReview> {
@@ -64,16 +66,15 @@ export class ReviewsService {
     });
   }
 
-  /** Only its owner can read the reviews of a location that is not active. */
+  /** Only its owner can read the reviews of a location that is hidden from buyers. */
   async listReviews(
     userId: string,
     locationId: string,
     query: PageQueryDto,
   ): Promise<Page<Review>> {
     const { manager } = this.dataSource;
-    const location = requireFound(await manager.findOneBy(LocationEntity, { id: locationId }));
-    if (location.status !== 'active' && location.ownerUserId !== userId) {
-      throw new DomainError('NOT_FOUND');
+    if (!(await manager.existsBy(LocationEntity, { id: locationId, ownerUserId: userId }))) {
+      await this.locations.getVisibleLocation(locationId);
     }
     const builder = manager.createQueryBuilder(ReviewEntity, 'review').where({ locationId });
     return mapPage(await fetchPageByTimestamp(builder, 'createdAt', 'DESC', query), toReview);
