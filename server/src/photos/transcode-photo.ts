@@ -15,7 +15,8 @@ const MAX_SIDE_PIXELS: Record<PhotoSize, number> = { card: 800, full: 1600 };
 const SUPPORTED_SIGNATURE = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 const SIGNATURE_BYTES = 12;
 
-const MAX_DECODER_BYTES = 128 * 1024 * 1024;
+/** Fits any baseline JPEG or 8-bit PNG photo, and a progressive JPEG of 28 megapixels. */
+const MAX_DECODER_BYTES = 84_000_000;
 /** Approximate number of rows that libvips buffers while it streams an image. */
 const STREAMED_ROW_COUNT = 1500;
 const MAX_QUEUE_LENGTH = 64;
@@ -56,7 +57,7 @@ function encodeSize(source: PhotoSource, size: PhotoSize): Promise<Buffer> {
   return sharp(source, { autoOrient: true })
     .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .webp()
+    .webp({ effort: 2 })
     .toBuffer();
 }
 
