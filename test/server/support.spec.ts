@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { buildIdempotencyHeader, toAlmatyTime } from '../setup/api-driver.ts';
 import { uploadPhoto } from '../setup/test-photos.ts';
 import { test as serverTest } from '../setup/test-server.ts';
@@ -240,4 +240,18 @@ test('the back office filters threads by status', async ({ api, buyer, thread })
 
 test('a session token does not open the back-office routes', async ({ buyer }) => {
   expect(await buyer.request('GET', BACKOFFICE_THREADS)).toMatchObject({ status: 401 });
+});
+
+describe('without BACKOFFICE_TOKEN', () => {
+  test.override({ environment: { BACKOFFICE_TOKEN: '' } });
+
+  test('the back-office routes are off', async ({ api }) => {
+    expect(await api.backoffice.request('GET', BACKOFFICE_THREADS)).toMatchObject({ status: 404 });
+  });
+
+  test('a support photo stays private', async ({ api, buyer }) => {
+    const photoUrl = await uploadPhoto(buyer, 'support');
+
+    expect(await api.anonymous.request('GET', photoUrl)).toMatchObject({ status: 404 });
+  });
 });
