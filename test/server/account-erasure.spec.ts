@@ -1,7 +1,8 @@
 import { expect } from 'vitest';
 import { toAlmatyTime } from '../setup/api-driver.ts';
-import { fetchOrder, test } from '../setup/order-fixtures.ts';
+import { fetchOrder, freezeClock, test } from '../setup/order-fixtures.ts';
 import { uploadPhoto } from '../setup/test-photos.ts';
+import { startTestServer } from '../setup/test-server.ts';
 
 const PRIVATE_TEXT = 'Айгерим Серикова';
 
@@ -164,4 +165,19 @@ test('a fresh account with the same number survives the erasure', async ({
 
   expect(await findTablesContaining(dataSource, [buyer.user.id])).toEqual([]);
   expect(await freshBuyer.get('/v1/me')).toEqual(freshBuyer.user);
+});
+
+test('a server erases overdue accounts at start-up', async ({
+  buyer,
+  databaseUrl,
+  ports,
+  dataSource,
+}) => {
+  await buyer.post('/v1/me/deletion');
+  freezeClock(ports, '12:00', 2);
+
+  const { app } = await startTestServer(databaseUrl, ports, { BACKGROUND_JOBS: 'on' });
+  await app.close();
+
+  expect(await findTablesContaining(dataSource, [buyer.user.id])).toEqual([]);
 });

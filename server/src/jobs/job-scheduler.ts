@@ -42,6 +42,8 @@ export class JobScheduler implements OnApplicationBootstrap, OnModuleDestroy {
       return;
     }
     for (const job of this.jobs) {
+      // Otherwise frequent restarts would postpone a job with a long interval indefinitely.
+      void this.runJob(job);
       this.registry.addInterval(
         job.name,
         setInterval(() => void this.runJob(job), job.intervalMs),
