@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCart } from '../../hooks/cart/useCart';
+import type { CartConflict } from '../../utils/cart';
+import ConfirmDialog from '../ConfirmDialog';
+
+interface CartConflictDialogProps {
+  conflict: CartConflict;
+  onReplace: () => void;
+  onCancel: () => void;
+}
+
+export default function CartConflictDialog({
+  conflict,
+  onReplace,
+  onCancel,
+}: CartConflictDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { location } = useCart();
+  return (
+    <ConfirmDialog
+      title={t('cart.replace.title')}
+      message={t(`cart.conflict.${conflict}`, { name: location?.name })}
+      confirmLabel={t('cart.replace.confirm')}
+      cancelLabel={t('cart.replace.keep')}
+      onConfirm={onReplace}
+      onCancel={onCancel}
+    />
+  );
+}
