@@ -8,6 +8,7 @@ import { PositionProvider } from '../contexts/PositionContext';
 import { CurrentUserProvider } from '../contexts/SessionContext';
 import { useLanguageSync } from '../hooks/account/useLanguageSync';
 import { useUserQuery } from '../hooks/account/useUserQuery';
+import { useCheckoutRecovery } from '../hooks/cart/useCheckoutRecovery';
 import { useOrderNotifications } from '../hooks/notifications/useOrderNotifications';
 import { useStaffOrderNotifications } from '../hooks/staff/useStaffOrderNotifications';
 import { LINKING } from './linking';
@@ -19,6 +20,7 @@ function SessionEffects(): null {
   const { notifications } = usePorts();
   const linkTo = useLinkTo();
   useLanguageSync();
+  useCheckoutRecovery();
   useOrderNotifications();
   useStaffOrderNotifications();
   useEffect(() => notifications.onNotificationPress(path => linkTo(path)), [notifications, linkTo]);
