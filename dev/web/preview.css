@@ -38,3 +38,8 @@ body,
     transform: translateZ(0);
   }
 }
+
+/* react-native-web ignores `thumbColor` while a Switch is on. */
+div:has(+ input[role='switch']:checked) {
+  background-color: rgb(var(--color-on-feature)) !important;
+}
