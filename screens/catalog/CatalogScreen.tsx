@@ -1,3 +1,74 @@
-export default function CatalogScreen(): null {
-  return null;
+import type { ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, useCallback } from 'react';
+import { Keyboard, View } from 'react-native';
+import CatalogSearchBar from '../../components/catalog/CatalogSearchBar';
+import OfferCard from '../../components/offers/OfferCard';
+import OfflineBanner from '../../components/OfflineBanner';
+import PagedList from '../../components/PagedList';
+import QueryFallback from '../../components/QueryFallback';
+import ScreenLayout from '../../components/ScreenLayout';
+import { useCatalogQuery } from '../../hooks/catalog/useCatalogQuery';
+import { useLocationSearchQuery } from '../../hooks/catalog/useLocationSearchQuery';
+import { useOfferList } from '../../hooks/catalog/useOfferList';
+import { useOfferSort } from '../../hooks/catalog/useOfferSort';
+import { useFavorites } from '../../hooks/favorites/useFavorites';
+import type { CatalogOffer } from '../../shared/contract/catalog';
+import CatalogHeader from './CatalogHeader';
+import EmptyCatalog from './EmptyCatalog';
+import LocationMatches from './LocationMatches';
+import OfferListHeader from './OfferListHeader';
+import OfferListSkeleton from './OfferListSkeleton';
+import { useOfferListScroll } from './useOfferListScroll';
+
+export default function CatalogScreen(): ReactElement {
+  const catalogQuery = useCatalogQuery();
+  const [sort] = useOfferSort();
+  const list = useOfferList({ ...catalogQuery, sort });
+  const scrollProps = useOfferListScroll(list);
+  const { data: matchingLocations = [] } = useLocationSearchQuery(catalogQuery);
+  const { favoriteIds, setFavorite } = useFavorites();
+  const { query, offers } = list;
+
+  const renderOffer = useCallback<ListRenderItem<CatalogOffer>>(
+    ({ item }) => (
+      <View className="px-5 pb-3.5">
+        <OfferCard
+          offer={item}
+          isFavorite={favoriteIds.has(item.locationId)}
+          onFavoriteChange={setFavorite}
+        />
+      </View>
+    ),
+    [favoriteIds, setFavorite],
+  );
+
+  return (
+    <ScreenLayout>
+      <CatalogHeader />
+      <View className="pb-1.5">
+        <CatalogSearchBar hasCategoryChips isLoading={query.isPlaceholderData} />
+      </View>
+      {offers && <OfflineBanner dataUpdatedAt={list.dataUpdatedAt} className="mx-5 my-1" />}
+      <PagedList
+        query={query}
+        data={offers}
+        renderItem={renderOffer}
+        onScrollBeginDrag={() => Keyboard.dismiss()}
+        ListHeaderComponent={<OfferListHeader list={list} />}
+        footer={
+          offers ? (
+            <>
+              <LocationMatches
+                locations={matchingLocations.filter(location => location.liveOfferCount === 0)}
+              />
+              {offers.length === 0 && <EmptyCatalog />}
+            </>
+          ) : (
+            <QueryFallback query={query} skeleton={<OfferListSkeleton />} />
+          )
+        }
+        {...scrollProps}
+      />
+    </ScreenLayout>
+  );
 }

@@ -1,3 +1,129 @@
-export default function OfferDetailScreen(): null {
-  return null;
+import type { StaticScreenProps } from '@react-navigation/native';
+import PackageX from 'lucide-react-native/icons/package-x';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import ActionButton from '../../components/ActionButton';
+import Callout from '../../components/Callout';
+import AddToCartBar from '../../components/cart/AddToCartBar';
+import LocationRow from '../../components/locations/LocationRow';
+import OfflineBanner from '../../components/OfflineBanner';
+import QueryFallback from '../../components/QueryFallback';
+import ScreenLayout from '../../components/ScreenLayout';
+import ScrollContent from '../../components/ScrollContent';
+import StatusMessage from '../../components/StatusMessage';
+import TopBar from '../../components/TopBar';
+import { useOfferQuery } from '../../hooks/catalog/useOfferQuery';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNow } from '../../hooks/useNow';
+import { getErrorBody } from '../../services/ports/RequestError';
+import type { CatalogOffer } from '../../shared/contract/catalog';
+import { isOfferOrderable } from '../../shared/rules/offer';
+import { hasWindowEnded } from '../../shared/rules/pickup-window';
+import OfferSections from './OfferSections';
+import OfferSummary from './OfferSummary';
+import OfferTopBar from './OfferTopBar';
+import PhotoGallery from './PhotoGallery';
+
+/** The scroll offset at which the text reaches the top bar on the smallest screen. */
+const OPAQUE_TOP_BAR_OFFSET = 130;
+
+interface OfferDetailProps {
+  offer: CatalogOffer;
+  /** True when the server no longer has the cached offer. */
+  isRemoved: boolean;
+  dataUpdatedAt: number;
+}
+
+function getUnavailableReason(
+  offer: CatalogOffer,
+  nowMs: number,
+): 'ended' | 'soldOut' | 'withdrawn' {
+  if (offer.status === 'expired' || hasWindowEnded(offer, nowMs)) {
+    return 'ended';
+  }
+  return offer.stockRemaining === 0 ? 'soldOut' : 'withdrawn';
+}
+
+function OtherOffersButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <ActionButton
+      label={t('offer.seeOtherOffers')}
+      variant="dark"
+      onPress={() => navigation.popTo('Tabs', { screen: 'Catalog' })}
+    />
+  );
+}
+
+function OfferDetail({ offer, isRemoved, dataUpdatedAt }: OfferDetailProps): ReactElement {
+  const { t } = useTranslation();
+  const nowMs = useNow();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const isAvailable = !isRemoved && isOfferOrderable(offer, nowMs);
+  const footer = isAvailable ? (
+    <AddToCartBar offer={offer} />
+  ) : (
+    <>
+      <Callout
+        tone="danger"
+        icon={PackageX}
+        title={t(`offer.unavailable.${getUnavailableReason(offer, nowMs)}`)}
+      />
+      <OtherOffersButton />
+    </>
+  );
+
+  return (
+    <ScreenLayout footer={footer}>
+      <OfferTopBar offer={offer} isOpaque={isScrolled} />
+      <ScrollContent
+        hasFooter
+        className="gap-0"
+        scrollEventThrottle={16}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > OPAQUE_TOP_BAR_OFFSET)}
+      >
+        <PhotoGallery offer={offer} />
+        <View className="-mt-6 gap-3 rounded-t-3xl bg-background px-5 pt-5">
+          <OfflineBanner dataUpdatedAt={dataUpdatedAt} className="m-0" />
+          <OfferSummary offer={offer} isAvailable={isAvailable} nowMs={nowMs} />
+          <LocationRow location={offer.location} />
+          <OfferSections offer={offer} />
+        </View>
+      </ScrollContent>
+    </ScreenLayout>
+  );
+}
+
+export default function OfferDetailScreen({
+  route,
+}: StaticScreenProps<{ offerId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const { offerId } = route.params;
+  const query = useOfferQuery(offerId);
+  const isRemoved = getErrorBody(query.error)?.code === 'NOT_FOUND';
+
+  if (query.data) {
+    return (
+      <OfferDetail
+        key={offerId}
+        offer={query.data}
+        isRemoved={isRemoved}
+        dataUpdatedAt={query.dataUpdatedAt}
+      />
+    );
+  }
+  return (
+    <ScreenLayout>
+      <TopBar />
+      {isRemoved ? (
+        <StatusMessage icon={PackageX} title={t('offer.unavailable.withdrawn')}>
+          <OtherOffersButton />
+        </StatusMessage>
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </ScreenLayout>
+  );
 }

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Callout from '../../components/Callout';
+import CategoryChips from '../../components/catalog/CategoryChips';
+import ChipRow from '../../components/catalog/ChipRow';
+import ChoiceChip from '../../components/ChoiceChip';
+import ThemedText from '../../components/ThemedText';
+import { useFilters } from '../../contexts/FiltersContext';
+import type { OfferList } from '../../hooks/catalog/useOfferList';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import type { ContentsCategory } from '../../shared/contract/offers';
+import PositionHint from './PositionHint';
+import ResultsBar from './ResultsBar';
+
+function CategoryBar(): ReactElement {
+  const { t } = useTranslation();
+  const { filters, setFilters } = useFilters();
+
+  function setCategory(category: ContentsCategory[]): void {
+    setFilters({ ...filters, category });
+  }
+
+  return (
+    <ChipRow label={t('catalog.filters.category')}>
+      <ChoiceChip
+        label={t('catalog.allCategories')}
+        isSelected={filters.category === undefined}
+        onPress={() => setCategory([])}
+      />
+      <CategoryChips value={filters.category} onChange={setCategory} />
+    </ChipRow>
+  );
+}
+
+/** Shows at most one message, so that the first card stays in view. */
+function ListMessage({ list }: { list: OfferList }): ReactElement | null {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  if (isOffline) {
+    return list.matchesRequest ? null : (
+      <ThemedText variant="caption" color="muted" className="mb-3 px-5">
+        {t('catalog.cachedListNote')}
+      </ThemedText>
+    );
+  }
+  if (list.query.isRefetchError && !list.query.isFetching) {
+    return <Callout tone="warning" message={t('catalog.refreshFailed')} className="mx-5 mb-3" />;
+  }
+  return <PositionHint />;
+}
+
+export default function OfferListHeader({ list }: { list: OfferList }): ReactElement {
+  const loadedCount = list.offers?.length ?? 0;
+  return (
+    <View>
+      <CategoryBar />
+      {loadedCount > 0 && (
+        <>
+          <ResultsBar loadedCount={loadedCount} hasNextPage={list.hasNextPage} />
+          <ListMessage list={list} />
+        </>
+      )}
+    </View>
+  );
+}
