@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../../components/ActionButton';
+import Callout from '../../components/Callout';
+import FormField from '../../components/FormField';
+import ScreenLayout from '../../components/ScreenLayout';
+import ScrollContent from '../../components/ScrollContent';
+import ThemedText from '../../components/ThemedText';
+import TopBar from '../../components/TopBar';
+import { useSaveReviewMutation } from '../../hooks/reviews/useSaveReviewMutation';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { useErrorMessages } from '../../hooks/useErrorMessages';
+import { useFormatter } from '../../i18n/useFormatter';
+import { showToast } from '../../services/toast';
+import type { Order } from '../../shared/contract/orders';
+import { REVIEW_EDIT_PERIOD_MS, REVIEW_TEXT_LENGTH } from '../../shared/rules/limits';
+import { getReviewEditDeadline, validateReview } from '../../shared/rules/review';
+import ReviewedOrderCard from './ReviewedOrderCard';
+import StarInput from './StarInput';
+
+interface ReviewFormProps {
+  order: Order;
+  nowMs: number;
+}
+
+export default function ReviewForm({ order, nowMs }: ReviewFormProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const navigation = useAppNavigation();
+  const { getErrorMessage, getFieldErrorMessage } = useErrorMessages();
+  const { mutateAsync: saveReview } = useSaveReviewMutation(order);
+  const { review, utcOffsetMinutes } = order;
+  const form = useDraftForm({
+    storageKey: `reviewDraft:${order.id}`,
+    initialValues: { stars: review?.stars ?? 0, text: review?.text ?? '' },
+    validate: values => validateReview(values),
+    onSubmit: async values => {
+      await saveReview(values);
+      showToast('success', t(review ? 'review.updated' : 'review.posted'));
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    },
+  });
+
+  return (
+    <ScreenLayout
+      footer={
+        <>
+          {form.submitError ? (
+            <Callout tone="danger" message={getErrorMessage(form.submitError)} />
+          ) : null}
+          <ActionButton
+            label={t(review ? 'common.save' : 'review.submit')}
+            isLoading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+    >
+      <TopBar title={t(review ? 'review.ownTitle' : 'review.title')} />
+      <ScrollContent hasFooter>
+        <ReviewedOrderCard order={order}>
+          <StarInput
+            value={form.values.stars}
+            hasError={form.fieldErrors.stars !== undefined}
+            onChange={stars => form.updateValues({ stars })}
+          />
+        </ReviewedOrderCard>
+        <FormField
+          multiline
+          label={t('review.textLabel')}
+          placeholder={t('review.textPlaceholder')}
+          errorMessage={getFieldErrorMessage(form.fieldErrors.text)}
+          characterLimit={REVIEW_TEXT_LENGTH.max}
+          readOnly={form.isSubmitting}
+          value={form.values.text}
+          onChangeText={text => form.updateValues({ text })}
+        />
+        <ThemedText variant="caption" color="muted">
+          {review
+            ? t('review.editNote', {
+                deadline: formatter.formatDateTime(
+                  getReviewEditDeadline(review),
+                  utcOffsetMinutes,
+                  nowMs,
+                ),
+              })
+            : t('review.postNote', { period: formatter.formatDuration(REVIEW_EDIT_PERIOD_MS) })}
+        </ThemedText>
+      </ScrollContent>
+    </ScreenLayout>
+  );
+}

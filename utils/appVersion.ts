@@ -1,0 +1,2 @@
+/** Equals `version` in package.json. Importing that file would put all of it in the bundle. */
+export const APP_VERSION = '1.0.0';
