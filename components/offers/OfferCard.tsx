@@ -23,9 +23,16 @@ interface OfferCardProps {
   isFavorite?: boolean;
   /** Shows the favorite button. */
   onFavoriteChange?: SetFavorite;
+  /** Makes the card inert, for an offer that is not saved yet. */
+  isPreview?: boolean;
 }
 
-function OfferCard({ offer, isFavorite = false, onFavoriteChange }: OfferCardProps): ReactElement {
+function OfferCard({
+  offer,
+  isFavorite = false,
+  onFavoriteChange,
+  isPreview,
+}: OfferCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const nowMs = useNow(MINUTE_MS);
@@ -34,7 +41,9 @@ function OfferCard({ offer, isFavorite = false, onFavoriteChange }: OfferCardPro
     <View>
       <Card
         className="p-0"
-        onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
+        onPress={
+          isPreview ? undefined : () => navigation.navigate('OfferDetail', { offerId: offer.id })
+        }
       >
         <Photo
           url={offer.photos[0]}
