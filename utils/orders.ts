@@ -1,5 +1,4 @@
-import type { PickupWindow } from '../shared/contract/common';
-import type { OrderBase, OrderItem, OrderStatus } from '../shared/contract/orders';
+import type { Order, OrderBase, OrderItem, OrderStatus } from '../shared/contract/orders';
 import { getCollectionDeadline, hasWindowEnded } from '../shared/rules/pickup-window';
 import { SECOND_MS } from '../shared/rules/time';
 
@@ -10,27 +9,63 @@ export type OrderState = Pick<OrderBase, 'status' | 'refundPending'>;
 export type OrderDisplayStatus = OrderStatus | 'refund_pending';
 export type PricedItem = Pick<OrderItem, 'qty' | 'unitPriceKzt' | 'originalPriceKzt'>;
 
-interface PickupPhase {
-  name: 'upcoming' | 'open' | 'late';
-  endMs: number;
+/** A section name or an order. */
+export type OrderListRow = 'active' | 'history' | Order;
+
+interface OrderPhase {
+  name: 'reserved' | 'reservationOver' | 'upcoming' | 'open' | 'late' | 'pickupOver';
+  /** Null when the last deadline has passed. */
+  endMs: number | null;
 }
 
-export function isOrderActive({ status, refundPending }: OrderState): boolean {
-  return status === 'reserved' || status === 'paid' || refundPending;
+/** True while the buyer still has to pay for the order or collect it. */
+export function isAwaitingBuyer({ status }: OrderState): boolean {
+  return status === 'reserved' || status === 'paid';
+}
+
+export function isOrderActive(order: OrderState): boolean {
+  return isAwaitingBuyer(order) || order.refundPending;
+}
+
+export function hasRefund({ status, refundPending }: OrderState): boolean {
+  return status === 'refunded' || refundPending;
 }
 
 export function getDisplayStatus({ status, refundPending }: OrderState): OrderDisplayStatus {
   return refundPending ? 'refund_pending' : status;
 }
 
-/** Returns undefined once the pickup code is no longer accepted. */
-export function getPickupPhase(window: PickupWindow, nowMs: number): PickupPhase | undefined {
-  const phases: PickupPhase[] = [
-    { name: 'upcoming', endMs: Date.parse(window.pickupStart) },
-    { name: 'open', endMs: Date.parse(window.pickupEnd) },
-    { name: 'late', endMs: getCollectionDeadline(window) },
+/** Returns what a reserved or paid order is counting down to. */
+export function getOrderPhase(order: OrderBase, nowMs: number): OrderPhase {
+  if (order.status === 'reserved') {
+    const endMs = Date.parse(order.reservedUntil);
+    return nowMs < endMs ? { name: 'reserved', endMs } : { name: 'reservationOver', endMs: null };
+  }
+  const phases = [
+    { name: 'upcoming', endMs: Date.parse(order.pickupStart) },
+    { name: 'open', endMs: Date.parse(order.pickupEnd) },
+    { name: 'late', endMs: getCollectionDeadline(order) },
+  ] as const;
+  return phases.find(phase => nowMs < phase.endMs) ?? { name: 'pickupOver', endMs: null };
+}
+
+function getUrgencySortKey(order: OrderBase): number {
+  if (order.refundPending) {
+    return Number.MAX_SAFE_INTEGER;
+  }
+  return order.status === 'reserved' ? 0 : Date.parse(order.pickupStart);
+}
+
+/** Lists unpaid orders, paid orders by pickup time, pending refunds, and then the history. */
+export function buildOrderListRows(orders: Order[]): OrderListRow[] {
+  const activeOrders = orders
+    .filter(isOrderActive)
+    .sort((first, second) => getUrgencySortKey(first) - getUrgencySortKey(second));
+  const pastOrders = orders.filter(order => !isOrderActive(order));
+  return [
+    ...(activeOrders.length > 0 ? (['active', ...activeOrders] as const) : []),
+    ...(pastOrders.length > 0 ? (['history', ...pastOrders] as const) : []),
   ];
-  return phases.find(phase => nowMs < phase.endMs);
 }
 
 /** True when the payment did not complete and the boxes can still be on sale. */

@@ -14,7 +14,7 @@ import { getMaxOrderQty, isOfferOrderable } from '../../shared/rules/offer';
 import { type CartConflict, findCartConflict, getItemQty } from '../../utils/cart';
 import ActionButton from '../ActionButton';
 import QuantityStepper from '../QuantityStepper';
-import CartConflictDialog from './CartConflictDialog';
+import ReplaceCartDialog from './ReplaceCartDialog';
 import FooterHint from './FooterHint';
 
 /** The footer of an offer's screen. */
@@ -112,8 +112,8 @@ export default function AddToCartBar({ offer }: { offer: CatalogOffer }): ReactE
         />
       </View>
       {conflict && (
-        <CartConflictDialog
-          conflict={conflict}
+        <ReplaceCartDialog
+          reason={conflict}
           onReplace={replaceCart}
           onCancel={() => setConflict(null)}
         />

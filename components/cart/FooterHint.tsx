@@ -1,14 +1,9 @@
 import type { ReactElement } from 'react';
-import ThemedText, { type TextColor } from '../ThemedText';
+import ThemedText from '../ThemedText';
 
-interface FooterHintProps {
-  text: string;
-  color?: TextColor;
-}
-
-export default function FooterHint({ text, color = 'muted' }: FooterHintProps): ReactElement {
+export default function FooterHint({ text }: { text: string }): ReactElement {
   return (
-    <ThemedText variant="caption" color={color} className="text-center">
+    <ThemedText variant="caption" color="muted" className="text-center">
       {text}
     </ThemedText>
   );

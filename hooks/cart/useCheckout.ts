@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { usePorts } from '../../contexts/PortsContext';
 import { getErrorBody } from '../../services/ports/RequestError';
@@ -16,7 +16,7 @@ import { useRefreshCartMutation } from './useRefreshCartMutation';
 
 const MUTATION_KEY = ['checkout'];
 
-export interface Checkout {
+interface Checkout {
   placeOrder: () => void;
   isPending: boolean;
   error: Error | null;
@@ -87,6 +87,7 @@ export function useCheckout(onOrderPlaced: (order: Order) => void): Checkout {
     }
   }
 
-  const { isPending, error, reset: clearError } = mutation;
-  return { placeOrder, isPending, error, clearError };
+  // Unlike `mutation.isPending`, this stays true when `reset` is called during the request.
+  const isPending = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
+  return { placeOrder, isPending, error: mutation.error, clearError: mutation.reset };
 }

@@ -4,23 +4,23 @@ import { useCart } from '../../hooks/cart/useCart';
 import type { CartConflict } from '../../utils/cart';
 import ConfirmDialog from '../ConfirmDialog';
 
-interface CartConflictDialogProps {
-  conflict: CartConflict;
+interface ReplaceCartDialogProps {
+  reason: CartConflict | 'retry';
   onReplace: () => void;
   onCancel: () => void;
 }
 
-export default function CartConflictDialog({
-  conflict,
+export default function ReplaceCartDialog({
+  reason,
   onReplace,
   onCancel,
-}: CartConflictDialogProps): ReactElement {
+}: ReplaceCartDialogProps): ReactElement {
   const { t } = useTranslation();
   const { location } = useCart();
   return (
     <ConfirmDialog
       title={t('cart.replace.title')}
-      message={t(`cart.conflict.${conflict}`, { name: location?.name })}
+      message={t(`cart.replace.reason.${reason}`, { name: location?.name })}
       confirmLabel={t('cart.replace.confirm')}
       cancelLabel={t('cart.replace.keep')}
       onConfirm={onReplace}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Callout from '../../components/Callout';
+import { useCart } from '../../hooks/cart/useCart';
+import { useCheckoutAttempt } from '../../hooks/cart/useCheckoutAttempt';
+import { useErrorMessages } from '../../hooks/useErrorMessages';
+import { getCartWindow } from '../../utils/cart';
+import { describeCartChanges } from './describeCartChanges';
+
+/** Shows the most important thing that the buyer must know before paying, if there is one. */
+export default function CartAlert({
+  checkoutError,
+}: {
+  checkoutError: Error | null;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const { items, changes } = useCart();
+  const { attempt } = useCheckoutAttempt();
+  const { getErrorMessage } = useErrorMessages();
+
+  if (attempt) {
+    return (
+      <Callout
+        tone="warning"
+        title={t('cart.unconfirmed.title')}
+        message={t('cart.unconfirmed.message')}
+      />
+    );
+  }
+  if (!getCartWindow(items)) {
+    return <Callout tone="danger" message={t('errors.WINDOWS_DO_NOT_OVERLAP')} />;
+  }
+  if (checkoutError) {
+    return <Callout tone="danger" message={getErrorMessage(checkoutError)} />;
+  }
+  return changes.length > 0 ? (
+    <Callout tone="warning" {...describeCartChanges(t, changes)} />
+  ) : null;
+}
