@@ -1,3 +1,90 @@
-export default function LocationDetailScreen(): null {
-  return null;
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import OfflineBanner from '../../components/OfflineBanner';
+import PagedList from '../../components/PagedList';
+import QueryFallback from '../../components/QueryFallback';
+import ReviewRow from '../../components/reviews/ReviewRow';
+import ScreenLayout from '../../components/ScreenLayout';
+import Skeleton from '../../components/Skeleton';
+import TopBar from '../../components/TopBar';
+import { useLocationOffersQuery } from '../../hooks/locations/useLocationOffersQuery';
+import { isNotFound, useLocationQuery } from '../../hooks/locations/useLocationQuery';
+import { useLocationReviewsQuery } from '../../hooks/locations/useLocationReviewsQuery';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import LocationHeader from './LocationHeader';
+import LocationOffers from './LocationOffers';
+import LocationTopBar from './LocationTopBar';
+import PickupSection from './PickupSection';
+import RatingSection from './RatingSection';
+import UnlistedLocation from './UnlistedLocation';
+import { useIsPhotoScrolledAway } from './useIsPhotoScrolledAway';
+import WalkingEstimate from './WalkingEstimate';
+
+const SKELETON = (
+  <Skeleton>
+    <View className="gap-3 px-5">
+      <View className="h-32 rounded-card bg-surface-muted" />
+      <View className="h-8 w-2/3 rounded-badge bg-surface-muted" />
+      <View className="mb-3 h-4 w-1/2 rounded-badge bg-surface-muted" />
+      <View className="h-28 rounded-card bg-surface-muted" />
+      <View className="h-28 rounded-card bg-surface-muted" />
+    </View>
+  </Skeleton>
+);
+
+export default function LocationDetailScreen({
+  route,
+}: StaticScreenProps<{ locationId: string }>): ReactElement {
+  const { locationId } = route.params;
+  const locationQuery = useLocationQuery(locationId);
+  const offersQuery = useLocationOffersQuery(locationId);
+  const reviewsQuery = useLocationReviewsQuery(locationId);
+  const [isPhotoScrolledAway, trackScroll] = useIsPhotoScrolledAway();
+  const refreshProps = usePullToRefresh(refetchPage);
+  const { data: location, error, isFetching } = locationQuery;
+
+  function refetchPage(): Promise<unknown> {
+    return Promise.all([locationQuery.refetch(), offersQuery.refetch(), reviewsQuery.refetch()]);
+  }
+
+  // The offers are polled, so they are first to report a location suspended while its page is open.
+  if (isNotFound(error) || isNotFound(offersQuery.error)) {
+    return <UnlistedLocation locationId={locationId} />;
+  }
+  if (!location) {
+    return (
+      <ScreenLayout>
+        <TopBar />
+        <QueryFallback query={{ error, isFetching, refetch: refetchPage }} skeleton={SKELETON} />
+      </ScreenLayout>
+    );
+  }
+  return (
+    <ScreenLayout isFullBleed>
+      <LocationTopBar location={location} isSolid={isPhotoScrolledAway} />
+      <PagedList
+        query={reviewsQuery}
+        data={reviewsQuery.data}
+        keyExtractor={review => review.id}
+        renderItem={({ item }) => (
+          <ReviewRow review={item} utcOffsetMinutes={location.utcOffsetMinutes} />
+        )}
+        ListHeaderComponent={
+          <LocationHeader location={location}>
+            <OfflineBanner dataUpdatedAt={offersQuery.dataUpdatedAt} className="" />
+            <WalkingEstimate location={location} windows={offersQuery.data ?? []} />
+            <LocationOffers query={offersQuery} />
+            <PickupSection location={location} />
+            <RatingSection location={location} />
+          </LocationHeader>
+        }
+        footer={
+          location.ratingCount > 0 && !reviewsQuery.data && <QueryFallback query={reviewsQuery} />
+        }
+        onScroll={trackScroll}
+        {...refreshProps}
+      />
+    </ScreenLayout>
+  );
 }

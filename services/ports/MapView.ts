@@ -11,6 +11,8 @@ export interface MapMarker {
   anchor: 'center' | 'bottom';
   /** Draws the marker above the others. */
   isRaised?: boolean;
+  /** Lets touches through to the markers and the map below. */
+  ignoresTouches?: boolean;
   /** Handles its own presses, which do not reach the map's `onPress`. */
   element: ReactElement;
 }

@@ -14,6 +14,7 @@ export default function MapLibreMarker({
     point: { lat, lon },
     anchor,
     isRaised = false,
+    ignoresTouches = false,
     element,
   },
 }: MapLibreMarkerProps): ReactElement {
@@ -34,7 +35,8 @@ export default function MapLibreMarker({
 
   useEffect(() => {
     marker.getElement().classList.toggle('map-marker-raised', isRaised);
-  }, [marker, isRaised]);
+    marker.getElement().classList.toggle('map-marker-passive', ignoresTouches);
+  }, [marker, isRaised, ignoresTouches]);
 
   return createPortal(element, marker.getElement());
 }

@@ -9,6 +9,10 @@
   z-index: 1;
 }
 
+.map-marker-passive {
+  pointer-events: none;
+}
+
 .map-attribution {
   position: absolute;
   left: 0;

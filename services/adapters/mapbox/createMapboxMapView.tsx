@@ -78,12 +78,13 @@ function MapboxMapView({
         minZoomLevel={MIN_ZOOM}
         maxZoomLevel={MAX_ZOOM}
       />
-      {markers.map(({ id, point, anchor, isRaised, element }) => (
+      {markers.map(({ id, point, anchor, isRaised, ignoresTouches, element }) => (
         <MarkerView
           key={id}
           coordinate={toLonLat(point)}
           anchor={ANCHORS[anchor]}
           isSelected={isRaised}
+          pointerEvents={ignoresTouches ? 'none' : 'auto'}
           allowOverlap
         >
           {element}

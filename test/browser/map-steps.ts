@@ -1,0 +1,48 @@
+import { expect, type Page } from '@playwright/test';
+
+export const ALMATY_POSITION = { latitude: 43.2445, longitude: 76.9415 };
+
+/** `test.use` options for a device that allows access to its position. */
+export function allowPosition(geolocation = ALMATY_POSITION) {
+  return { geolocation, permissions: ['geolocation'] };
+}
+
+/** Headless Chromium leaves a permission prompt unanswered; an empty grant denies it. */
+export function denyPosition(page: Page) {
+  return page.context().grantPermissions([]);
+}
+
+export function disableWebGl(page: Page) {
+  return page.addInitScript(() => {
+    const { getContext } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = function (type, options) {
+      return type.startsWith('webgl') ? null : getContext.call(this, type, options);
+    };
+  });
+}
+
+export function getMap(page: Page) {
+  return page.locator('.maplibregl-map:visible').last();
+}
+
+export function waitForMap(page: Page) {
+  return expect(getMap(page)).toHaveAttribute('aria-busy', 'false');
+}
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getPin(page: Page, locationName: string) {
+  return getButton(page, new RegExp(`^${locationName}, .*boxes from`));
+}
+
+export function getPinCard(page: Page, locationName: string) {
+  return page.getByRole('button').filter({ hasText: locationName });
+}
+
+/** Creates an active location with one live offer. */
+export async function createLocationWithOffer(api, locationOverrides = {}, offerOverrides = {}) {
+  const staff = await api.createStaff(locationOverrides);
+  return { staff, location: staff.location, offer: await api.publishOffer(staff, offerOverrides) };
+}
