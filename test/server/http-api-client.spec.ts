@@ -31,6 +31,7 @@ test('serializes array filters and Cyrillic search text as the server expects', 
     category: ['meals', 'bakery'],
     diet: [],
     day: undefined,
+    cursor: null,
   });
 
   expect(page.items.map(item => item.id)).toEqual([offer.id]);

@@ -21,9 +21,10 @@ interface RequestOptions extends Pick<AxiosRequestConfig, 'timeout' | 'onUploadP
   idempotencyKey?: string;
 }
 
+/** Omits empty values. The offline cache restores an undefined cursor as null. */
 function serializeQuery(query: object): string {
   return Object.entries(query)
-    .filter(([, value]) => value !== undefined && String(value) !== '')
+    .filter(([, value]) => String(value ?? '') !== '')
     .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`)
     .join('&');
 }
