@@ -6,6 +6,7 @@ import {
   Logger,
 } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
+import { isDatabaseUnavailableError } from '../database/database-errors.ts';
 import { DomainError } from './domain-error.ts';
 
 function getHttpStatus(error: unknown): number {
@@ -19,6 +20,9 @@ function getHttpStatus(error: unknown): number {
 function toDomainError(error: unknown): DomainError {
   if (error instanceof DomainError) {
     return error as DomainError;
+  }
+  if (isDatabaseUnavailableError(error)) {
+    return new DomainError('SERVICE_UNAVAILABLE');
   }
   const status = getHttpStatus(error);
   if (status === 404) {
@@ -35,7 +39,7 @@ function toDomainError(error: unknown): DomainError {
 
 export function sendErrorResponse(reply: FastifyReply, error: unknown): void {
   const { status, code, message, details } = toDomainError(error);
-  if (code === 'INTERNAL_ERROR') {
+  if (status >= 500 && !(error instanceof DomainError)) {
     Logger.error(error);
   }
   if (details && 'retryAfterSeconds' in details) {

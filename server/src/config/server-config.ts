@@ -1,8 +1,6 @@
 import 'reflect-metadata';
 import { Expose, Type } from 'class-transformer';
-import { IsIn, IsInt, IsOptional, IsString, Matches, Max, Min, MinLength } from 'class-validator';
-
-const MIN_SECRET_LENGTH = 32;
+import { IsIn, IsInt, IsOptional, IsString, Matches, Max, Min } from 'class-validator';
 
 /** Settings common to every entry point. Property names are the environment variable names. */
 export class ServerConfig {
@@ -44,7 +42,7 @@ export class ServerConfig {
 
   /** HMAC key for stored sign-in codes. */
   @Expose()
-  @MinLength(MIN_SECRET_LENGTH)
+  @IsString()
   SIGN_IN_CODE_SECRET!: string;
 
   /** The back-office routes respond with 404 while this is unset. */

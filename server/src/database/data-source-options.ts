@@ -20,6 +20,7 @@ import { SessionEntity } from '../sign-in/entities/session.entity.ts';
 import { SignInCodeEntity } from '../sign-in/entities/sign-in-code.entity.ts';
 import { SupportMessageEntity } from '../support/entities/support-message.entity.ts';
 import { SupportThreadEntity } from '../support/entities/support-thread.entity.ts';
+import { buildPoolOptions } from './pool-options.ts';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
@@ -39,7 +40,7 @@ export function buildDataSourceOptions(
     url: config.DATABASE_URL,
     poolSize: config.DATABASE_POOL_SIZE,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
-    extra: { statement_timeout: statementTimeoutMs },
+    extra: buildPoolOptions(statementTimeoutMs),
     installExtensions: false,
     namingStrategy: new SnakeCaseNamingStrategy(),
     entities: [

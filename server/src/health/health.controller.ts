@@ -2,7 +2,6 @@ import { Controller, Get } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { API_PATHS } from '../../../shared/contract/paths.ts';
 import { Access } from '../common/access.ts';
-import { DomainError } from '../common/domain-error.ts';
 
 @Controller()
 export class HealthController {
@@ -11,11 +10,7 @@ export class HealthController {
   @Get(API_PATHS.health)
   @Access('public')
   async checkHealth(): Promise<{ status: 'ok' }> {
-    try {
-      await this.dataSource.query('SELECT 1');
-    } catch {
-      throw new DomainError('SERVICE_UNAVAILABLE');
-    }
+    await this.dataSource.query('SELECT 1');
     return { status: 'ok' };
   }
 }

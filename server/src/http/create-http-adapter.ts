@@ -20,6 +20,8 @@ export function createHttpAdapter(
   const adapter = new FastifyAdapter({
     trustProxy: (_address: string, hopIndex: number) => hopIndex < config.TRUST_PROXY,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // During shutdown, a request on an open connection is served with `Connection: close`.
+    return503OnClosing: false,
     frameworkErrors: (error: Error, _request: unknown, reply: unknown) => {
       sendErrorResponse(reply as FastifyReply, error);
     },

@@ -1,17 +1,8 @@
 import 'reflect-metadata';
 import { applyDecorators } from '@nestjs/common';
 import { Expose, Type } from 'class-transformer';
-import {
-  IsIn,
-  IsInt,
-  isJSON,
-  isObject,
-  IsOptional,
-  isString,
-  IsUrl,
-  Min,
-  ValidateBy,
-} from 'class-validator';
+import { IsIn, IsInt, isJSON, isObject, IsOptional, isString, IsUrl, Min } from 'class-validator';
+import { Satisfies } from '../../config/satisfies.ts';
 
 function isStringMapJson(text: string): boolean {
   const value: unknown = isJSON(text) && JSON.parse(text);
@@ -33,19 +24,6 @@ function hasRequiredPlaceholders(
 ): boolean {
   const templates = url + SMS_GATEWAY_BODY;
   return templates.includes('{text}') && /\{(phone|digits)\}/.test(templates);
-}
-
-function Satisfies(
-  isValid: (value: string, config: SmsGatewayConfig) => boolean,
-  requirement: string,
-): PropertyDecorator {
-  return ValidateBy({
-    name: requirement,
-    validator: {
-      validate: (value: string, context) => isValid(value, context?.object as SmsGatewayConfig),
-      defaultMessage: () => `$property ${requirement}`,
-    },
-  });
 }
 
 function OptionalStringMap(): PropertyDecorator {
