@@ -117,7 +117,7 @@ describe('a running server', () => {
     expect(await api.anonymous.request(method, path)).toMatchObject({ status: 404 });
   });
 
-  test.for(['/v1/cities', '/v1/me', '/unknown', '/v1/offers/%zz'])(
+  test.for(['/v1/cities', '/v1/me', '/unknown'])(
     'the response to %s has security headers',
     async path => {
       const { headers } = await api.anonymous.request('GET', path);
@@ -130,6 +130,15 @@ describe('a running server', () => {
       });
     },
   );
+
+  test('the response to a malformed URL cannot be cached or sniffed', async () => {
+    const { headers } = await api.anonymous.request('GET', '/v1/offers/%zz');
+
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'cache-control': 'no-store',
+      'x-content-type-options': 'nosniff',
+    });
+  });
 
   test('the log has route templates and no personal data', async () => {
     const staff = await api.createStaff();

@@ -85,7 +85,9 @@ export const ERROR_DEFINITIONS: ErrorDefinitions = {
 
   PHOTO_TOO_LARGE: {
     status: 413,
-    message: 'The photo exceeds 15 MB or 64 megapixels (fewer for a progressive or WebP file)',
+    message:
+      'The photo exceeds 15 MB or the pixel limit of its encoding: up to 64 megapixels for ' +
+      'baseline JPEG and PNG, up to 28 for progressive JPEG and interlaced PNG, and 21 for WebP',
   },
   PHOTO_FORMAT_UNSUPPORTED: { status: 415, message: 'Use a JPEG, PNG or WebP photo' },
   PHOTO_CORRUPT: { status: 400, message: 'The photo file is damaged' },

@@ -12,6 +12,9 @@ import { registerJsonBodyParser } from './json-body.ts';
 /** Long enough to receive a maximum-size photo over a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 120_000;
 
+/** Fastify rejects a malformed URL before any hook, including Helmet's, runs. */
+const MALFORMED_URL_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+
 export function createHttpAdapter(
   config: ServerConfig,
   clock: Clock,
@@ -23,7 +26,7 @@ export function createHttpAdapter(
     // During shutdown, a request on an open connection is served with `Connection: close`.
     return503OnClosing: false,
     frameworkErrors: (error: Error, _request: unknown, reply: unknown) => {
-      sendErrorResponse(reply as FastifyReply, error);
+      sendErrorResponse((reply as FastifyReply).headers(MALFORMED_URL_HEADERS), error);
     },
   });
   const fastify = adapter.getInstance<FastifyInstance>();
