@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { SECOND_MS } from '../../shared/rules/time';
 
 export const STAFF_POLL_INTERVAL_MS = 10 * SECOND_MS;
@@ -7,4 +8,9 @@ export interface PollingOptions {
   enabled?: boolean;
   subscribed?: boolean;
   refetchInterval?: number;
+}
+
+/** Returns options that poll while the screen is focused. */
+export function useFocusedPolling(): PollingOptions {
+  return { subscribed: useIsFocused(), refetchInterval: STAFF_POLL_INTERVAL_MS };
 }

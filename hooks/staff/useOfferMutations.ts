@@ -1,0 +1,59 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { usePorts } from '../../contexts/PortsContext';
+import { getErrorBody } from '../../services/ports/RequestError';
+import { cacheKeys } from '../../services/query/cacheKeys';
+import type { Offer } from '../../shared/contract/offers';
+import { useErrorMessages } from '../useErrorMessages';
+import { removeCachedOffer, replaceCachedOffer } from './staffOfferCache';
+
+function useOfferChangeMutation<Variables>(
+  offerId: string,
+  changeOffer: (variables: Variables) => Promise<Offer>,
+): UseMutationResult<Offer, Error, Variables> {
+  const queryClient = useQueryClient();
+  const { showErrorToast } = useErrorMessages();
+  return useMutation({
+    // Mutations with one scope run in order, so the last of several quick taps wins.
+    scope: { id: `offer:${offerId}` },
+    mutationFn: changeOffer,
+    onSuccess: offer => replaceCachedOffer(queryClient, offer),
+    onError: error => {
+      showErrorToast(error);
+      void queryClient.invalidateQueries({ queryKey: cacheKeys.staff.all });
+    },
+  });
+}
+
+export function useOfferStockMutation(offerId: string): UseMutationResult<Offer, Error, number> {
+  const { apiClient } = usePorts();
+  return useOfferChangeMutation(offerId, stockTotal =>
+    apiClient.updateStaffOffer(offerId, { stockTotal }),
+  );
+}
+
+export function useOfferStatusMutation(
+  offerId: string,
+  action: 'publish' | 'pause',
+): UseMutationResult<Offer, Error, void> {
+  const { apiClient } = usePorts();
+  return useOfferChangeMutation<void>(offerId, () =>
+    action === 'publish'
+      ? apiClient.publishStaffOffer(offerId)
+      : apiClient.pauseStaffOffer(offerId),
+  );
+}
+
+export function useDeleteOfferMutation(offerId: string): UseMutationResult<void, Error, void> {
+  const { apiClient } = usePorts();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () =>
+      apiClient.deleteStaffOffer(offerId).catch((error: unknown) => {
+        // A retry after a lost response finds the offer already deleted.
+        if (getErrorBody(error)?.code !== 'NOT_FOUND') {
+          throw error;
+        }
+      }),
+    onSuccess: () => removeCachedOffer(queryClient, offerId),
+  });
+}

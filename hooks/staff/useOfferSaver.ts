@@ -1,0 +1,74 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import { usePorts } from '../../contexts/PortsContext';
+import { MAX_PAGE_SIZE } from '../../shared/contract/common';
+import type { Offer, OfferInput } from '../../shared/contract/offers';
+import { getChangedFields } from '../../utils/getChangedFields';
+import { addCachedOffer, replaceCachedOffer } from './staffOfferCache';
+
+/** What follows saving the fields. `save` keeps the status. */
+export type OfferAction = 'save' | 'publish' | 'pause';
+
+interface OfferSaver {
+  /** The offer as the server last returned it. Null until a new offer is created. */
+  savedOffer: Offer | null;
+  /** Creates a draft on the first call; later calls send only the changed fields. */
+  saveFields: (input: OfferInput) => Promise<Offer>;
+  applyAction: (offer: Offer, action: OfferAction) => Promise<void>;
+}
+
+function hasChanges(offer: Offer, input: OfferInput): boolean {
+  return Object.keys(getChangedFields(offer, input)).length > 0;
+}
+
+export function useOfferSaver(initialOffer: Offer | null): OfferSaver {
+  const { apiClient } = usePorts();
+  const queryClient = useQueryClient();
+  const [savedOffer, setSavedOffer] = useState(initialOffer);
+  const lastCreateInputRef = useRef<OfferInput>(null);
+
+  /** Finds the draft of a create request whose response was lost. */
+  async function findUnconfirmedDraft(): Promise<Offer | undefined> {
+    const input = lastCreateInputRef.current;
+    if (!input) {
+      return undefined;
+    }
+    const { items } = await apiClient.listStaffOffers({ limit: MAX_PAGE_SIZE });
+    return items.find(offer => offer.status === 'draft' && !hasChanges(offer, input));
+  }
+
+  async function createDraft(input: OfferInput): Promise<Offer> {
+    let draft = await findUnconfirmedDraft();
+    if (!draft) {
+      lastCreateInputRef.current = input;
+      draft = await apiClient.createStaffOffer(input);
+    }
+    setSavedOffer(draft);
+    await addCachedOffer(queryClient, draft);
+    return draft;
+  }
+
+  async function storeOffer(offer: Offer): Promise<Offer> {
+    setSavedOffer(offer);
+    await replaceCachedOffer(queryClient, offer);
+    return offer;
+  }
+
+  async function saveFields(input: OfferInput): Promise<Offer> {
+    const offer = savedOffer ?? (await createDraft(input));
+    if (!hasChanges(offer, input)) {
+      return offer;
+    }
+    return storeOffer(await apiClient.updateStaffOffer(offer.id, getChangedFields(offer, input)));
+  }
+
+  async function applyAction(offer: Offer, action: OfferAction): Promise<void> {
+    if (action === 'publish') {
+      await storeOffer(await apiClient.publishStaffOffer(offer.id));
+    } else if (action === 'pause') {
+      await storeOffer(await apiClient.pauseStaffOffer(offer.id));
+    }
+  }
+
+  return { savedOffer, saveFields, applyAction };
+}

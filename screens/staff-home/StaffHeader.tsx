@@ -1,0 +1,57 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import Icon from '../../components/Icon';
+import IconButton from '../../components/IconButton';
+import RatingLabel from '../../components/RatingLabel';
+import ThemedText from '../../components/ThemedText';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { LocationDetail } from '../../shared/contract/locations';
+
+/** The name opens the buyers' page, which exists only while the location is active. */
+export default function StaffHeader({ location }: { location: LocationDetail }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const name = (
+    <ThemedText role="heading" variant="display" numberOfLines={1}>
+      {location.name}
+    </ThemedText>
+  );
+  return (
+    <View className="flex-row items-center gap-3 px-5 pb-3 pt-3">
+      {location.status === 'active' ? (
+        <Pressable
+          role="button"
+          onPress={() => navigation.navigate('LocationDetail', { locationId: location.id })}
+          className="flex-1 active:opacity-60"
+        >
+          {name}
+          <View className="flex-row items-center gap-2">
+            {location.ratingCount > 0 && <RatingLabel location={location} />}
+            <View className="shrink flex-row items-center">
+              <ThemedText variant="label" color="accent" className="shrink">
+                {t('staff.viewPage')}
+              </ThemedText>
+              <Icon icon={ChevronRight} size={16} color="accent" />
+            </View>
+          </View>
+        </Pressable>
+      ) : (
+        <View className="flex-1">
+          {name}
+          <ThemedText variant="caption" color="muted" numberOfLines={1}>
+            {location.address}
+          </ThemedText>
+        </View>
+      )}
+      <IconButton
+        icon={Pencil}
+        variant="muted"
+        label={t('locationEditor.heading.edit')}
+        onPress={() => navigation.navigate('LocationEditor')}
+      />
+    </View>
+  );
+}
