@@ -1,5 +1,6 @@
 import type { Coordinates } from '../shared/contract/common';
 import {
+  getDistanceFromCenter,
   getOffsetFromCenter,
   getPointAtOffset,
   type MapCamera,
@@ -124,10 +125,7 @@ export function excludeOutliers(points: Coordinates[]): Coordinates[] {
       0.5,
     ),
   };
-  const distances = points.map(point => {
-    const { x, y } = getOffsetFromCenter(point, { center, zoom: 0 });
-    return Math.hypot(x, y);
-  });
+  const distances = points.map(point => getDistanceFromCenter(point, { center, zoom: 0 }));
   const maxDistance = getQuantile(distances, 0.75) * OUTLIER_DISTANCE_RATIO;
   return points.filter((_, index) => distances[index]! <= maxDistance);
 }

@@ -3,40 +3,50 @@ import type { MapPin } from '../shared/contract/catalog';
 import type { Coordinates } from '../shared/contract/common';
 import {
   fromLonLat,
-  getOffsetFromCenter,
+  getDistanceFromCenter,
   getPointAtOffset,
   type MapCamera,
   MAX_ZOOM,
-  MIN_ZOOM,
   toLonLat,
 } from './mapProjection';
 
-/** In points, at a whole zoom level. Pins are up to twice as far apart before the next level. */
-const CLUSTER_RADIUS = 64;
+/** Distances are in screen points. */
+const CLUSTER_RADIUS = 68;
+/** Pins this far apart are never in one cluster, even just below the next zoom step. */
+const EXPANSION_DISTANCE = CLUSTER_RADIUS * 2.4;
 const RECLUSTER_PAN_DISTANCE = 64;
-const RECLUSTER_STEPS_PER_ZOOM = 4;
 /** Covers the pan between two updates, plus half a pin's width. */
-const VIEW_MARGIN = RECLUSTER_PAN_DISTANCE + 56;
+const VIEW_MARGIN = RECLUSTER_PAN_DISTANCE + 48;
+const STEPS_PER_ZOOM_LEVEL = 4;
 
 export interface PinCluster {
   /** A `group` is a cluster that no zoom level separates, such as the locations in one mall. */
   kind: 'cluster' | 'group';
   id: string;
   point: Coordinates;
-  count: number;
+  pins: MapPin[];
   expansionZoom: number;
-  listPins: () => MapPin[];
 }
 
 export type MapItem = PinCluster | { kind: 'pin'; id: string; point: Coordinates; pin: MapPin };
 
-export type ClusterIndex = Supercluster<{ pin: MapPin }, object>;
+type ClusterIndex = Supercluster<{ pin: MapPin }, object>;
 
-export function buildClusterIndex(pins: MapPin[]): ClusterIndex {
+/** Rounds down to a clustering step. An animation can end a rounding error below its target. */
+export function quantizeZoom(zoom: number): number {
+  return Math.floor(zoom * STEPS_PER_ZOOM_LEVEL + 0.01) / STEPS_PER_ZOOM_LEVEL;
+}
+
+/**
+ * Clusters `pins` for one zoom. Supercluster has only whole levels, which would merge pins twice
+ * as far apart as necessary, so the fraction of `zoom` scales the radius instead.
+ */
+export function buildClusterIndex(pins: MapPin[], zoom: number): ClusterIndex {
+  const level = Math.floor(zoom);
   const index: ClusterIndex = new Supercluster({
-    radius: CLUSTER_RADIUS,
-    minZoom: MIN_ZOOM,
-    maxZoom: MAX_ZOOM,
+    radius: CLUSTER_RADIUS / 2 ** (zoom - level),
+    minZoom: level,
+    maxZoom: level,
   });
   return index.load(
     pins.map(pin => ({
@@ -55,21 +65,20 @@ function toMapItem(
     const { pin } = properties;
     return { kind: 'pin', id: pin.id, point: pin, pin };
   }
-  const expansionZoom = index.getClusterExpansionZoom(properties.cluster_id);
+  const pins = index.getLeaves(properties.cluster_id, Infinity).map(leaf => leaf.properties.pin);
+  const firstPin = pins[0]!;
+  const spanAtMaxZoom = Math.max(
+    ...pins.map(pin => getDistanceFromCenter(pin, { center: firstPin, zoom: MAX_ZOOM })),
+  );
+  const canExpand = spanAtMaxZoom > CLUSTER_RADIUS && index.options.maxZoom < MAX_ZOOM;
+  const kind = canExpand ? 'cluster' : 'group';
   return {
-    kind: expansionZoom > MAX_ZOOM ? 'group' : 'cluster',
-    id: `cluster-${properties.cluster_id}`,
+    kind,
+    id: `${kind}-${firstPin.id}`,
     point: fromLonLat(geometry.coordinates),
-    count: properties.point_count,
-    expansionZoom,
-    listPins: () =>
-      index.getLeaves(properties.cluster_id, Infinity).map(leaf => leaf.properties.pin),
+    pins,
+    expansionZoom: MAX_ZOOM - Math.max(0, Math.log2(spanAtMaxZoom / EXPANSION_DISTANCE)),
   };
-}
-
-/** An animation to a whole zoom level can end a rounding error below it. */
-function quantizeZoom(zoom: number): number {
-  return Math.floor(zoom * RECLUSTER_STEPS_PER_ZOOM + 0.01) / RECLUSTER_STEPS_PER_ZOOM;
 }
 
 /** Returns the pins and clusters on the screen and in a margin around it. */
@@ -83,15 +92,14 @@ export function listVisibleItems(
   const southWest = toLonLat(getPointAtOffset({ x: -x, y }, camera));
   const northEast = toLonLat(getPointAtOffset({ x, y: -y }, camera));
   return index
-    .getClusters([...southWest, ...northEast], quantizeZoom(camera.zoom))
+    .getClusters([...southWest, ...northEast], index.options.maxZoom)
     .map(feature => toMapItem(index, feature));
 }
 
 /** Returns true when the items listed for `previous` no longer suit `current`. */
 export function shouldRecluster(previous: MapCamera, current: MapCamera): boolean {
-  const { x, y } = getOffsetFromCenter(previous.center, current);
   return (
     quantizeZoom(previous.zoom) !== quantizeZoom(current.zoom) ||
-    Math.hypot(x, y) > RECLUSTER_PAN_DISTANCE
+    getDistanceFromCenter(previous.center, current) > RECLUSTER_PAN_DISTANCE
   );
 }

@@ -36,6 +36,12 @@ export function getOffsetFromCenter(point: Coordinates, { center, zoom }: MapCam
   return { x: pixel.x - origin.x, y: pixel.y - origin.y };
 }
 
+/** Returns the distance on the screen, in points. */
+export function getDistanceFromCenter(point: Coordinates, camera: MapCamera): number {
+  const { x, y } = getOffsetFromCenter(point, camera);
+  return Math.hypot(x, y);
+}
+
 export function getPointAtOffset(offset: Pixel, { center, zoom }: MapCamera): Coordinates {
   const origin = projectPoint(center, zoom);
   return unprojectPixel({ x: origin.x + offset.x, y: origin.y + offset.y }, zoom);

@@ -4,7 +4,7 @@ import { getLocalDayDifference, MINUTE_MS } from '../shared/rules/time';
 const WALKING_MINUTES_PER_KM = 12.5;
 /** The mean ratio of a route along a street grid to the straight line (4/π), rounded up. */
 const DETOUR_FACTOR = 1.3;
-const LEAVE_NOW_MARGIN_MS = 10 * MINUTE_MS;
+const SAFETY_MARGIN_MS = 10 * MINUTE_MS;
 
 export type WalkOutcome = 'inTime' | 'endsTomorrow' | 'leaveNow' | 'laterWindowOnly' | 'tooLate';
 
@@ -33,11 +33,11 @@ export function assessWalk(
   }
   const endMs = Math.min(...endTimes);
   const arrivalMs = nowMs + durationMs;
-  const times = { endMs, latestDepartureMs: endMs - durationMs };
+  const times = { endMs, latestDepartureMs: endMs - durationMs - SAFETY_MARGIN_MS };
   if (arrivalMs > endMs) {
     return { ...times, outcome: arrivalMs > Math.max(...endTimes) ? 'tooLate' : 'laterWindowOnly' };
   }
-  if (endMs - arrivalMs < LEAVE_NOW_MARGIN_MS) {
+  if (endMs - arrivalMs < SAFETY_MARGIN_MS) {
     return { ...times, outcome: 'leaveNow' };
   }
   const endsToday = getLocalDayDifference(endMs - 1, nowMs, utcOffsetMinutes) === 0;

@@ -15,10 +15,11 @@ interface ClusterPinProps {
 }
 
 export default function ClusterPin({
-  cluster: { kind, count },
+  cluster: { kind, pins },
   onPress,
 }: ClusterPinProps): ReactElement {
   const { t } = useTranslation();
+  const count = pins.length;
   if (kind === 'group') {
     return (
       <PinBubble

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import PhotoTopBar from '../../components/locations/PhotoTopBar';
 import OfflineBanner from '../../components/OfflineBanner';
 import PagedList from '../../components/PagedList';
 import QueryFallback from '../../components/QueryFallback';
@@ -8,17 +9,16 @@ import ReviewRow from '../../components/reviews/ReviewRow';
 import ScreenLayout from '../../components/ScreenLayout';
 import Skeleton from '../../components/Skeleton';
 import TopBar from '../../components/TopBar';
+import { useIsPhotoScrolledAway } from '../../hooks/locations/useIsPhotoScrolledAway';
 import { useLocationOffersQuery } from '../../hooks/locations/useLocationOffersQuery';
 import { isNotFound, useLocationQuery } from '../../hooks/locations/useLocationQuery';
 import { useLocationReviewsQuery } from '../../hooks/locations/useLocationReviewsQuery';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import LocationHeader from './LocationHeader';
 import LocationOffers from './LocationOffers';
-import LocationTopBar from './LocationTopBar';
 import PickupSection from './PickupSection';
 import RatingSection from './RatingSection';
 import UnlistedLocation from './UnlistedLocation';
-import { useIsPhotoScrolledAway } from './useIsPhotoScrolledAway';
 import WalkingEstimate from './WalkingEstimate';
 
 const SKELETON = (
@@ -61,8 +61,8 @@ export default function LocationDetailScreen({
     );
   }
   return (
-    <ScreenLayout isFullBleed>
-      <LocationTopBar location={location} isSolid={isPhotoScrolledAway} />
+    <ScreenLayout>
+      <PhotoTopBar title={location.name} location={location} isOpaque={isPhotoScrolledAway} />
       <PagedList
         query={reviewsQuery}
         data={reviewsQuery.data}

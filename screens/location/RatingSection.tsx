@@ -10,7 +10,7 @@ import InfoCard from './InfoCard';
 export default function RatingSection({ location }: { location: LocationDetail }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="gap-3 pt-2">
+    <View className="gap-3 py-2">
       <SectionTitle title={t('location.reviews.title')} />
       {location.ratingCount > 0 ? (
         <RatingSummary location={location} />

@@ -4,27 +4,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
 import Callout from '../../components/Callout';
+import PhotoTopBar from '../../components/locations/PhotoTopBar';
 import QueryFallback from '../../components/QueryFallback';
 import ScreenLayout from '../../components/ScreenLayout';
 import ScrollContent from '../../components/ScrollContent';
 import StatusMessage from '../../components/StatusMessage';
 import TopBar from '../../components/TopBar';
+import { useIsPhotoScrolledAway } from '../../hooks/locations/useIsPhotoScrolledAway';
 import { useStaffLocationQuery } from '../../hooks/staff/useStaffLocationQuery';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { LocationDetail } from '../../shared/contract/locations';
 import LocationHeader from './LocationHeader';
-import LocationTopBar from './LocationTopBar';
 import PickupSection from './PickupSection';
 import RatingSection from './RatingSection';
-import { useIsPhotoScrolledAway } from './useIsPhotoScrolledAway';
 
 function OwnerPreview({ location }: { location: LocationDetail }): ReactElement {
   const { t } = useTranslation();
   const [isPhotoScrolledAway, trackScroll] = useIsPhotoScrolledAway();
   const status = location.status === 'pending' ? 'pending' : 'suspended';
   return (
-    <ScreenLayout isFullBleed>
-      <LocationTopBar location={location} isSolid={isPhotoScrolledAway} />
+    <ScreenLayout>
+      <PhotoTopBar title={location.name} isOpaque={isPhotoScrolledAway} />
       <ScrollContent className="" scrollEventThrottle={16} onScroll={trackScroll}>
         <LocationHeader location={location}>
           <Callout

@@ -82,12 +82,14 @@ export default function MapControls({
         <IconButton
           icon={Maximize}
           variant="floating"
+          className="border border-divider"
           label={t('map.wholeCity')}
           onPress={onShowCity}
         />
         <IconButton
           icon={LocateFixed}
           variant="floating"
+          className="border border-divider"
           color={position ? 'info' : 'strong'}
           label={t('map.myPosition')}
           onPress={locateUser}

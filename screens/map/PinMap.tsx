@@ -20,7 +20,12 @@ import {
   fitPoints,
   STREET_ZOOM,
 } from '../../utils/mapCamera';
-import { buildClusterIndex, listVisibleItems, type MapItem } from '../../utils/mapClustering';
+import {
+  buildClusterIndex,
+  listVisibleItems,
+  type MapItem,
+  quantizeZoom,
+} from '../../utils/mapClustering';
 import { buildItemMarkers, buildPositionMarker, buildSelectionMarker } from './buildMarkers';
 import MapControls from './MapControls';
 import { buildViewports } from './mapViewports';
@@ -69,7 +74,8 @@ export default function PinMap({
     () => buildViewports({ width, height, headerHeight, tabBarHeight, cardHeight }),
     [width, height, headerHeight, tabBarHeight, cardHeight],
   );
-  const index = useMemo(() => buildClusterIndex(pins), [pins]);
+  const clusteringZoom = quantizeZoom(clusteringCamera.zoom);
+  const index = useMemo(() => buildClusterIndex(pins, clusteringZoom), [pins, clusteringZoom]);
   const items = listVisibleItems(index, clusteringCamera, viewport);
 
   useAutomaticFraming({
@@ -90,10 +96,10 @@ export default function PinMap({
     if (item.kind === 'pin') {
       selectPin(item.pin);
     } else if (item.kind === 'group') {
-      setGroupPins(item.listPins());
+      setGroupPins(item.pins);
     } else {
       const zoomRange = { minZoom: item.expansionZoom, maxZoom: STREET_ZOOM };
-      moveCamera(() => fitPoints(item.listPins(), viewport, zoomRange));
+      moveCamera(() => fitPoints(item.pins, viewport, zoomRange));
     }
   }
 

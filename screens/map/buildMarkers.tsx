@@ -9,7 +9,7 @@ import type { MapItem } from '../../utils/mapClustering';
 /** Returns true when `item` is a pin-shaped marker at the location's own point. */
 function representsLocation(item: MapItem, locationId: string): boolean {
   return item.kind === 'group'
-    ? item.listPins().some(pin => pin.id === locationId)
+    ? item.pins.some(pin => pin.id === locationId)
     : item.id === locationId;
 }
 

@@ -46,3 +46,12 @@ export async function createLocationWithOffer(api, locationOverrides = {}, offer
   const staff = await api.createStaff(locationOverrides);
   return { staff, location: staff.location, offer: await api.publishOffer(staff, offerOverrides) };
 }
+
+export async function dragMap(page: Page, deltaX: number, deltaY: number) {
+  await waitForMap(page);
+  await page.mouse.move(20, 240);
+  await page.mouse.down();
+  await page.mouse.move(20 + deltaX, 240 + deltaY, { steps: 4 });
+  await page.mouse.up();
+  await waitForMap(page);
+}
