@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { Image } from 'expo-image';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePorts } from '../contexts/PortsContext';
 import { useIsOffline } from '../hooks/useIsOffline';
@@ -28,10 +28,7 @@ export default function Photo({
   const { apiClient } = usePorts();
   const isOffline = useIsOffline();
   const [failure, setFailure] = useState<{ uri: string; wasOffline: boolean }>();
-  const source = useMemo(
-    () => (url ? apiClient.getPhotoSource(url, size, false) : null),
-    [apiClient, url, size],
-  );
+  const source = url ? apiClient.getPhotoSource(url, 'card', false) : null;
   // A connectivity change retries the load.
   const hasFailed = failure?.uri === source?.uri && failure?.wasOffline === isOffline;
 
@@ -57,6 +54,15 @@ export default function Photo({
       ) : (
         <CategoryArtwork category={category} />
       )}
+      {/* Covers the card size, which is usually cached and so shows at once and offline. */}
+      {url && size === 'full' ? (
+        <Image
+          source={apiClient.getPhotoSource(url, 'full', false)}
+          alt=""
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
     </View>
   );
 }

@@ -18,6 +18,7 @@ const tabularDigits: TextStyle = { fontVariant: ['tabular-nums'] };
 
 /** Line heights are at least 1.25 so that Й, Қ and Ң are not clipped. */
 export const TEXT_STYLES = StyleSheet.create({
+  statistic: { fontFamily: headingExtraBold, fontSize: 42, lineHeight: 53, ...liningDigits },
   display: { fontFamily: headingExtraBold, fontSize: 28, lineHeight: 36, ...liningDigits },
   headline: { fontFamily: headingBold, fontSize: 24, lineHeight: 30, ...liningDigits },
   title: { fontFamily: headingBold, fontSize: 20, lineHeight: 26, ...liningDigits },

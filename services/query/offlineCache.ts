@@ -7,9 +7,11 @@ import {
 } from '@tanstack/react-query';
 import type { SessionStore } from '../SessionStore';
 
+type OfflineMeta = { storageKey?: string; shouldStore?: (data: never) => boolean };
+
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { storageKey?: string };
+    queryMeta: OfflineMeta;
   }
 }
 
@@ -19,13 +21,14 @@ const MAX_STORED_PAGE_COUNT = 5;
 
 /**
  * Query options that keep the result available after an offline restart. Each `storageKey` holds
- * the latest successful query that uses it, which bounds the stored size.
+ * the latest successful query that uses it, which bounds the stored size. When `shouldStore`
+ * returns false, the previously stored result is kept.
  */
-export function buildOfflineOptions(storageKey: string): {
-  gcTime: number;
-  meta: { storageKey: string };
-} {
-  return { gcTime: Infinity, meta: { storageKey } };
+export function buildOfflineOptions(
+  storageKey: string,
+  shouldStore?: OfflineMeta['shouldStore'],
+): { gcTime: number; meta: OfflineMeta } {
+  return { gcTime: Infinity, meta: { storageKey, shouldStore } };
 }
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
@@ -55,8 +58,9 @@ export function connectOfflineCache(
   }
 
   queryClient.getQueryCache().subscribe(event => {
-    const storageKey = event.query.meta?.storageKey;
-    if (storageKey && event.type === 'updated' && event.action.type === 'success') {
+    const { storageKey, shouldStore } = event.query.meta ?? {};
+    const hasNewData = event.type === 'updated' && event.action.type === 'success';
+    if (storageKey && hasNewData && shouldStore?.(event.query.state.data as never) !== false) {
       const state = dehydrate(queryClient, {
         shouldDehydrateQuery: query => query === event.query,
         serializeData: truncatePages,
