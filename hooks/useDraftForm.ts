@@ -31,6 +31,8 @@ export function useDraftForm<Values extends FormikValues>({
   const [draft, setDraft] = useStoredState<Values | null>(storageKey, null);
   const formik = useFormik<Values>({
     initialValues: draft ?? initialValues,
+    // Without a draft the form follows `initialValues`, which can change after it is mounted.
+    enableReinitialize: draft === null,
     validateOnChange: false,
     validate: values =>
       Object.fromEntries(

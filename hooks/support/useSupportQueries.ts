@@ -18,6 +18,7 @@ const MESSAGE_PAGE_SIZE = 40;
 
 interface PollingOptions {
   subscribed: boolean;
+  staleTime: number;
   refetchInterval: (query: { state: { data: unknown } }) => number | false;
 }
 
@@ -25,6 +26,7 @@ interface PollingOptions {
 function usePollingOptions(intervalMs: number): PollingOptions {
   return {
     subscribed: useIsFocused(),
+    staleTime: 0,
     refetchInterval: query => query.state.data !== undefined && intervalMs,
   };
 }

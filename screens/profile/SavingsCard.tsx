@@ -80,7 +80,6 @@ export default function SavingsCard({ stats }: { stats: UserStats }): ReactEleme
         {count === 0 && (
           <ActionButton
             label={t('profile.savings.findFirstBox')}
-            variant="tinted"
             size="small"
             className="mt-1"
             onPress={() => navigation.navigate('Tabs', { screen: 'Catalog' })}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import Callout from '../../components/Callout';
 import FormField from '../../components/FormField';
@@ -44,6 +45,12 @@ export default function ReviewForm({ order, nowMs }: ReviewFormProps): ReactElem
     },
   });
 
+  function submitReview(): void {
+    // The keyboard can hide a validation error.
+    Keyboard.dismiss();
+    form.submitForm();
+  }
+
   return (
     <ScreenLayout
       footer={
@@ -54,7 +61,7 @@ export default function ReviewForm({ order, nowMs }: ReviewFormProps): ReactElem
           <ActionButton
             label={t(review ? 'common.save' : 'review.submit')}
             isLoading={form.isSubmitting}
-            onPress={form.submitForm}
+            onPress={submitReview}
           />
         </>
       }
