@@ -1,6 +1,5 @@
 import type { ErrorBody, ErrorCode } from '../shared/contract/errors';
 import type { Order, OrderInput } from '../shared/contract/orders';
-import { RESERVATION_TTL_MS } from '../shared/rules/limits';
 import { MINUTE_MS } from '../shared/rules/time';
 import { CLOCK_TOLERANCE_MS } from './orders';
 
@@ -26,17 +25,34 @@ export function isDefiniteError(body: ErrorBody | undefined): body is ErrorBody 
   return body !== undefined && !INDEFINITE_ERROR_CODES.includes(body.code);
 }
 
-export function isOrderOfAttempt(order: Order, { input, firstSentAtMs }: CheckoutAttempt): boolean {
+function matchesInput(order: Order, { items, expectedTotalKzt }: OrderInput): boolean {
   return (
-    Date.parse(order.createdAt) >= firstSentAtMs - CLOCK_TOLERANCE_MS &&
-    order.totalKzt === input.expectedTotalKzt &&
-    input.items.every(({ offerId, qty }) =>
+    order.totalKzt === expectedTotalKzt &&
+    items.every(({ offerId, qty }) =>
       order.items.some(item => item.offerId === offerId && item.qty === qty),
     )
   );
 }
 
-/** True when any reservation that the attempt created has expired. */
-export function hasAttemptExpired(attempt: CheckoutAttempt, nowMs: number): boolean {
-  return nowMs > attempt.lastSentAtMs + MAX_REQUEST_DURATION_MS + RESERVATION_TTL_MS;
+/**
+ * Infers the outcome from the order list fetched at `fetchedAtMs`. `failed` means that the attempt
+ * holds no reservation and can no longer create one.
+ */
+export function getAttemptOutcome(
+  { input, firstSentAtMs, lastSentAtMs }: CheckoutAttempt,
+  orders: Order[],
+  fetchedAtMs: number,
+): 'paid' | 'failed' | 'pending' {
+  const candidates = orders.filter(order => matchesInput(order, input));
+  const isPaid = candidates.some(
+    ({ paidAt, createdAt }) =>
+      paidAt !== null && Date.parse(createdAt) >= firstSentAtMs - CLOCK_TOLERANCE_MS,
+  );
+  if (isPaid) {
+    return 'paid';
+  }
+  const mayBeInFlight = fetchedAtMs <= lastSentAtMs + MAX_REQUEST_DURATION_MS;
+  return mayBeInFlight || candidates.some(order => order.status === 'reserved')
+    ? 'pending'
+    : 'failed';
 }

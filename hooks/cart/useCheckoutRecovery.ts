@@ -1,28 +1,30 @@
 import { useEffect } from 'react';
 import { getServerTime } from '../../services/serverClock';
-import { hasAttemptExpired, isOrderOfAttempt } from '../../utils/checkoutAttempt';
+import { getAttemptOutcome } from '../../utils/checkoutAttempt';
 import { useOrdersQuery } from '../orders/useOrdersQuery';
 import { useCart } from './useCart';
 import { useCheckoutAttempt } from './useCheckoutAttempt';
 
 /**
- * Ends a checkout attempt that the buyer does not retry: its order was paid from the order list,
- * its reservation has expired, or a city change emptied the cart.
+ * Ends a checkout attempt that the buyer does not retry: the order list shows its outcome, or a
+ * city change emptied the cart.
  */
 export function useCheckoutRecovery(): void {
-  const { data: orders, dataUpdatedAt } = useOrdersQuery();
   const { attempt, clearAttempt } = useCheckoutAttempt();
   const { boxCount, clearCart } = useCart();
+  const query = useOrdersQuery({ alwaysPoll: attempt !== null });
+  const outcome =
+    attempt && query.isSuccess && !query.isFetching
+      ? getAttemptOutcome(attempt, query.data, getServerTime(query.dataUpdatedAt))
+      : 'pending';
+  const hasEnded = attempt !== null && (outcome !== 'pending' || boxCount === 0);
 
   useEffect(() => {
-    if (!attempt) {
-      return;
-    }
-    if (orders?.some(order => order.paidAt !== null && isOrderOfAttempt(order, attempt))) {
+    if (outcome === 'paid') {
       clearCart();
-      clearAttempt();
-    } else if (boxCount === 0 || hasAttemptExpired(attempt, getServerTime(dataUpdatedAt))) {
+    }
+    if (hasEnded) {
       clearAttempt();
     }
-  }, [attempt, orders, dataUpdatedAt, boxCount, clearCart, clearAttempt]);
+  }, [outcome, hasEnded, clearCart, clearAttempt]);
 }

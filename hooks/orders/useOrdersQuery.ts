@@ -23,15 +23,18 @@ async function fetchOrderPage(apiClient: ApiClient, cursor?: string): Promise<Pa
   return { ...nextPage, items: [...page.items, ...nextPage.items] };
 }
 
-function getPollInterval(orders: Order[] = []): number | false {
+function getPollInterval(orders: Order[], alwaysPoll: boolean): number | false {
   if (orders.some(order => order.status === 'reserved')) {
     return RESERVED_POLL_INTERVAL_MS;
   }
-  return orders.some(isOrderActive) && ACTIVE_POLL_INTERVAL_MS;
+  return (alwaysPoll || orders.some(isOrderActive)) && ACTIVE_POLL_INTERVAL_MS;
 }
 
 /** The buyer's active orders and the loaded history. Polls while any order is active. */
-export function useOrdersQuery(subscribed = true): UseInfiniteQueryResult<Order[]> {
+export function useOrdersQuery({
+  subscribed = true,
+  alwaysPoll = false,
+} = {}): UseInfiniteQueryResult<Order[]> {
   const { apiClient } = usePorts();
   return useInfiniteQuery({
     queryKey: cacheKeys.orders.list,
@@ -45,7 +48,8 @@ export function useOrdersQuery(subscribed = true): UseInfiniteQueryResult<Order[
     ...CURSOR_PAGINATION,
     ...buildOfflineOptions('orders'),
     select: flattenPages<Order>,
-    refetchInterval: query => getPollInterval(query.state.data?.pages[0]?.items),
+    staleTime: 0,
+    refetchInterval: query => getPollInterval(query.state.data?.pages[0]?.items ?? [], alwaysPoll),
     subscribed,
   });
 }

@@ -5,13 +5,18 @@ import ActionButton from '../../components/ActionButton';
 import Callout from '../../components/Callout';
 import { useCurrentUser } from '../../contexts/SessionContext';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
+import { useNow } from '../../hooks/useNow';
+import type { Order } from '../../shared/contract/orders';
+import { planReminders } from '../../utils/orderNotifications';
 
-export default function NotificationPrompt(): ReactElement | null {
+/** Asks for the permission only while it would give this order a reminder. */
+export default function NotificationPrompt({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation();
   const { notifyBeforePickup } = useCurrentUser();
   const { status, requestPermission } = useNotificationPermission();
+  const hasReminder = planReminders([order], useNow()).length > 0;
 
-  if (status !== 'requestable' || !notifyBeforePickup) {
+  if (status !== 'requestable' || !notifyBeforePickup || !hasReminder) {
     return null;
   }
   return (
@@ -23,6 +28,7 @@ export default function NotificationPrompt(): ReactElement | null {
     >
       <ActionButton
         label={t('notifications.prompt.action')}
+        variant="outlined"
         size="small"
         onPress={() => void requestPermission()}
       />

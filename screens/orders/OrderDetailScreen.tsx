@@ -73,7 +73,7 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
       {/* The key returns the scroll position to the ticket when the status changes. */}
       <ScrollContent key={status} hasFooter={footer !== null} className="gap-4 px-5">
         <OrderTicket order={order} />
-        {status === 'paid' && <NotificationPrompt />}
+        {status === 'paid' && <NotificationPrompt order={order} />}
         {review && <ReviewSection review={review} />}
         <PickupSection order={order} />
         <ReceiptSection order={order} />

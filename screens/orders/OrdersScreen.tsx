@@ -67,7 +67,7 @@ function ListRow({ row }: { row: OrderListRow }): ReactElement {
 
 export default function OrdersScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useOrdersQuery(useIsFocused());
+  const query = useOrdersQuery({ subscribed: useIsFocused() });
   const orders = query.data;
   return (
     <ScreenLayout>

@@ -44,7 +44,7 @@ export default function PickupCode({ code }: { code: string }): ReactElement {
         accessible
         role="img"
         aria-label={t('orders.code.qr')}
-        className="rounded-field bg-white"
+        className="mt-1 rounded-field bg-white"
         style={{ padding: QR_QUIET_ZONE }}
       >
         <QRCode value={code} size={QR_SIZE} ecl="H" color={LIGHT_PALETTE.strong} />
