@@ -47,12 +47,7 @@ function TabButton({ options, isSelected, onPress, onLayout }: TabButtonProps): 
       onLayout={event => onLayout(event.nativeEvent.layout)}
       className="min-h-[52px] min-w-11 shrink grow items-center justify-center gap-0.5 px-1 active:opacity-70"
     >
-      <View>
-        {options.tabBarIcon?.({ focused: isSelected, color: palette[color], size: 20 })}
-        {options.tabBarBadge !== undefined && (
-          <CountBadge count={options.tabBarBadge} className="absolute -right-3 -top-1.5" />
-        )}
-      </View>
+      {options.tabBarIcon?.({ focused: isSelected, color: palette[color], size: 20 })}
       <ThemedText
         variant="footnote"
         color={color}
@@ -62,6 +57,9 @@ function TabButton({ options, isSelected, onPress, onLayout }: TabButtonProps): 
       >
         {options.title}
       </ThemedText>
+      {options.tabBarBadge !== undefined && (
+        <CountBadge count={options.tabBarBadge} className="absolute left-1/2 top-0.5 ml-1" />
+      )}
     </Pressable>
   );
 }

@@ -43,3 +43,12 @@ body,
 div:has(+ input[role='switch']:checked) {
   background-color: rgb(var(--color-on-feature)) !important;
 }
+
+/*
+ * React Navigation hides a covered screen with `display: none`, where FlashList measures zero-height
+ * rows and loses its scroll position. On a phone, a covered screen keeps its layout.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

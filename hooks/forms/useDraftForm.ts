@@ -18,6 +18,8 @@ interface DraftFormOptions<Values, Field extends string> {
   validateValues: (values: Values) => ErrorsByField<Field>;
   /** Updates time-dependent values when the form opens or is reset. */
   refreshValues?: (values: Values) => Values;
+  /** For a form that is submitted repeatedly, such as a chat composer. */
+  keepsKeyboardOpen?: boolean;
 }
 
 export interface DraftForm<Values, Field extends string> {
@@ -114,7 +116,9 @@ export function useDraftForm<Values extends object, Field extends string>(
     touchField,
     getFieldError,
     submitForm: onSubmit => {
-      Keyboard.dismiss();
+      if (!options.keepsKeyboardOpen) {
+        Keyboard.dismiss();
+      }
       submitHandlerRef.current = onSubmit;
       setSubmitError(null);
       scrollToFirstError(validateValues(formik.values));

@@ -25,9 +25,9 @@ export abstract class HttpSimulator {
   forcedResponse?: SimulatedResponse | 'timeout';
 
   private readonly server = createServer(async (incoming, outgoing) => {
-    const { pathname, searchParams } = new URL(incoming.url, this.baseUrl);
+    const { pathname, searchParams } = new URL(incoming.url ?? '', this.baseUrl);
     const request = {
-      method: incoming.method,
+      method: incoming.method ?? '',
       path: pathname,
       query: Object.fromEntries(searchParams),
       headers: incoming.headers,

@@ -1,3 +1,4 @@
+import type { Coordinates } from '../../shared/contract/common.ts';
 import { calculateDistanceKm } from '../../shared/rules/geo.ts';
 import { HttpSimulator, type SimulatedRequest } from './http-simulator.ts';
 
@@ -15,7 +16,10 @@ const FEATURES = [
   { lat: 43.1575, lon: 77.0589, name: 'Медеу', city: 'Алматы' },
 ];
 
-function toResult({ lat, lon, name = '', ...address }, includesAddress: boolean) {
+function toResult(
+  { lat, lon, name = '', ...address }: (typeof FEATURES)[number],
+  includesAddress: boolean,
+) {
   return {
     lat: String(lat),
     lon: String(lon),
@@ -25,12 +29,17 @@ function toResult({ lat, lon, name = '', ...address }, includesAddress: boolean)
   };
 }
 
-function isInViewbox({ lat, lon }, viewbox: string) {
-  const [west, south, east, north] = viewbox.split(',').map(Number);
+function isInViewbox({ lat, lon }: Coordinates, viewbox: string) {
+  const [west = NaN, south = NaN, east = NaN, north = NaN] = viewbox.split(',').map(Number);
   return lon >= west && lon <= east && lat >= south && lat <= north;
 }
 
-function searchFeatures({ q, bounded, viewbox, addressdetails }: SimulatedRequest['query']) {
+function searchFeatures({
+  q = '',
+  bounded,
+  viewbox = '',
+  addressdetails,
+}: SimulatedRequest['query']) {
   return FEATURES.filter(feature => bounded !== '1' || isInViewbox(feature, viewbox))
     .map(feature => toResult(feature, addressdetails === '1'))
     .filter(result => q.split(' ').every(word => result.display_name.includes(word)));

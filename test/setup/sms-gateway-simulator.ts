@@ -15,7 +15,11 @@ const PROTOCOLS = {
   kannel: {
     url: `/cgi-bin/sendsms?username=${USERNAME}&password=${ENCODED_PASSWORD}&from=Nesibe&to={phone}&text={text}&coding=2&charset=UTF-8`,
     environment: { SMS_GATEWAY_SUCCESS_PATTERN: '^[03]:' },
-    parseRequest: ({ query }) => ({ password: query.password, phone: query.to, text: query.text }),
+    parseRequest: ({ query }: SimulatedRequest) => ({
+      password: query.password,
+      phone: query.to,
+      text: query.text,
+    }),
     success: { status: 202, body: '0: Accepted for delivery' },
     failure: { status: 403, body: 'Authorization failed for sendsms' },
   },
@@ -34,7 +38,7 @@ const PROTOCOLS = {
       SMS_GATEWAY_SUCCESS_PATTERN: '"id"',
       SMS_GATEWAY_FAILURE_PATTERN: '"error',
     },
-    parseRequest: request => {
+    parseRequest: (request: SimulatedRequest) => {
       const { psw, phones, mes } = parseForm(request);
       return { password: psw, phone: phones, text: mes };
     },
@@ -47,7 +51,7 @@ const PROTOCOLS = {
       SMS_GATEWAY_BODY: JSON.stringify({ recipient: '{digits}', text: '{text}', from: 'Nesibe' }),
       SMS_GATEWAY_SUCCESS_PATTERN: '"code": *(0|100)\\b',
     },
-    parseRequest: request => {
+    parseRequest: (request: SimulatedRequest) => {
       const { recipient, text } = parseForm(request);
       return { password: request.query.apiKey, phone: `+${recipient}`, text };
     },
@@ -57,7 +61,7 @@ const PROTOCOLS = {
   kazinfotehLegacy: {
     url: `/api?action=sendmessage&username=${USERNAME}&password=${ENCODED_PASSWORD}&recipient={digits}&messagetype=SMS:TEXT&originator=Nesibe&messagedata={text}`,
     environment: { SMS_GATEWAY_SUCCESS_PATTERN: '<statuscode>0<' },
-    parseRequest: ({ query }) => ({
+    parseRequest: ({ query }: SimulatedRequest) => ({
       password: query.password,
       phone: `+${query.recipient}`,
       text: query.messagedata,
@@ -75,9 +79,9 @@ const PROTOCOLS = {
       SMS_GATEWAY_BODY_FORMAT: 'json',
       SMS_GATEWAY_FAILURE_PATTERN: '"err":(?! *null)',
     },
-    parseRequest: ({ headers, body }) => {
+    parseRequest: ({ headers, body }: SimulatedRequest) => {
       const { to, text } = headers['content-type'] === 'application/json' ? JSON.parse(body) : {};
-      const [, password] = atob(headers.authorization.replace('Basic ', '')).split(':');
+      const [, password] = atob(headers.authorization?.replace('Basic ', '') ?? '').split(':');
       return { password, phone: `+${to}`, text };
     },
     success: { body: { status: 'send', err: null } },
@@ -106,7 +110,7 @@ export class SmsGatewaySimulator extends HttpSimulator {
   }
 
   readSignInCode(phone: string) {
-    return /\d{6}/.exec(this.messages.findLast(message => message.phone === phone).text)[0];
+    return this.messages.findLast(message => message.phone === phone)?.text.match(/\d{6}/)?.[0];
   }
 
   protected handleRequest(request: SimulatedRequest) {

@@ -10,12 +10,13 @@ interface HttpApiClientOptions {
   baseUrl: string;
   crashReporter: CrashReporter;
   /** Converts a local file URI to a `FormData` value. */
-  createFilePart?: (uri: string) => Promise<unknown>;
+  createFilePart?: (uri: string) => Promise<Blob>;
 }
 
 /** React Native streams the file from `uri`. The server detects the format from the content. */
-function createNativeFilePart(uri: string): Promise<unknown> {
-  return Promise.resolve({ uri, name: 'photo', type: 'application/octet-stream' });
+function createNativeFilePart(uri: string): Promise<Blob> {
+  const filePart = { uri, name: 'photo', type: 'application/octet-stream' };
+  return Promise.resolve(filePart as unknown as Blob);
 }
 
 export function createHttpApiClient({
