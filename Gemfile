@@ -1,0 +1,13 @@
+source 'https://rubygems.org'
+
+ruby '>= 3.1'
+
+gem 'cocoapods', '~> 1.16'
+
+# CocoaPods needs these, and Ruby 3.4 and later no longer load them by default.
+gem 'base64'
+gem 'benchmark'
+gem 'bigdecimal'
+gem 'logger'
+gem 'mutex_m'
+gem 'nkf'
