@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import App from './App';
+import { readConfig } from './config';
+import { createDevicePorts } from './services/adapters/createDevicePorts';
+import { createSentryCrashReporter } from './services/adapters/sentryCrashReporter';
+
+const { apiUrl, mapboxToken, sentryDsn } = readConfig();
+const crashReporter = createSentryCrashReporter(sentryDsn);
+const ports = createDevicePorts({ apiUrl, mapboxToken, crashReporter });
+
+registerRootComponent(() => <App ports={ports} />);
