@@ -1,6 +1,6 @@
 import type { FieldError } from '../shared/contract/errors';
 
-const CURRENCY_SIGN = /^(₸|kzt)|(₸|тенге|теңге|тнг|тг|т|tenge|kzt|tg)\.?$/i;
+const CURRENCY_SIGN = /^(₸|kzt)|(₸|тенге|теңге|тнг|тг|tenge|kzt|tg)\.?$/i;
 /** In `1.500` the separator can group thousands or start a fraction. */
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}([.,]\d{3})+([.,]\d{1,2})?$/;
 const DECIMAL_NUMBER = /^(\d+)(?:[.,](\d*))?$/;

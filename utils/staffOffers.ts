@@ -3,10 +3,13 @@ import { OFFER_STOCK, type Range } from '../shared/rules/limits';
 import { hasWindowEnded } from '../shared/rules/pickup-window';
 import { getMinuteOfDay } from './windowSelection';
 
+/** Night, morning, afternoon and evening. */
+const DAY_PART_MINUTES = 6 * 60;
+
 interface StaffOfferGroups {
   /** Ordered by pickup start, with drafts last. */
   currentOffers: Offer[];
-  /** The latest expired offer for each title and start time that has no current offer. */
+  /** The latest expired offer for each title and part of the day that has no current offer. */
   repeatableOffers: Offer[];
 }
 
@@ -25,7 +28,8 @@ export function getStockRange(soldCount: number): Range {
 }
 
 function getRepeatKey(offer: Offer): string {
-  return `${getMinuteOfDay(offer.pickupStart, offer.utcOffsetMinutes)} ${offer.title}`;
+  const startMinute = getMinuteOfDay(offer.pickupStart, offer.utcOffsetMinutes);
+  return `${Math.floor(startMinute / DAY_PART_MINUTES)} ${offer.title}`;
 }
 
 function compareCurrentOffers(left: Offer, right: Offer): number {

@@ -27,7 +27,7 @@ function TypedCode({ digits }: { digits: string }): ReactElement {
   const isOffline = useIsOffline();
   const spokenDigits = [...digits].join(' ');
   return (
-    <View className="gap-2">
+    <View className="grow justify-center gap-2">
       <ThemedText variant={isOffline ? 'label' : 'caption'} color={isOffline ? 'warning' : 'muted'}>
         {t(isOffline ? 'codeCheck.offline' : 'codeCheck.keypad.hint')}
       </ThemedText>

@@ -13,7 +13,7 @@ const DIGIT_ROWS = [
   ['7', '8', '9'],
 ];
 const ZERO = '0';
-const ROW_CLASS_NAME = 'max-h-24 min-h-12 grow flex-row gap-2';
+const ROW_CLASS_NAME = 'min-h-12 grow flex-row gap-2';
 
 interface KeyProps {
   label: string;
@@ -70,7 +70,7 @@ export default function Keypad({ digits, onChange, disabled }: KeypadProps): Rea
   }
 
   return (
-    <View className="grow justify-end gap-2">
+    <View className="grow gap-2">
       {DIGIT_ROWS.map(row => (
         <View key={row[0]} className={ROW_CLASS_NAME}>
           {row.map(renderDigitKey)}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
-import { CATEGORY_APPEARANCE } from '../../components/categoryAppearance';
 import ChoiceChip from '../../components/ChoiceChip';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import ChipGroup from '../../components/forms/ChipGroup';
@@ -55,7 +54,6 @@ export default function LocationEditor(props: LocationEditorProps): ReactElement
             key={category}
             role="radio"
             label={t(`common.locationCategory.${category}`)}
-            icon={CATEGORY_APPEARANCE[category].icon}
             isSelected={category === values.category}
             onPress={() => form.changeValues({ category })}
           />

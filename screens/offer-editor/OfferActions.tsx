@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import ThemedText from '../../components/ThemedText';
 import type { OfferAction } from '../../hooks/staff/useOfferSaver';
-import type { LocationStatus } from '../../shared/contract/locations';
+import { useNow } from '../../hooks/useNow';
+import { useFormatter } from '../../i18n/useFormatter';
+import type { LocationDetail, LocationStatus } from '../../shared/contract/locations';
 import type { OfferStatus } from '../../shared/contract/offers';
 import type { OfferEditorState } from './useOfferEditor';
 
@@ -18,14 +20,24 @@ function listActions(offerStatus: OfferStatus, locationStatus: LocationStatus): 
 
 interface OfferActionsProps {
   editor: OfferEditorState;
-  locationStatus: LocationStatus;
+  location: LocationDetail;
 }
 
-export default function OfferActions({ editor, locationStatus }: OfferActionsProps): ReactElement {
+export default function OfferActions({ editor, location }: OfferActionsProps): ReactElement {
   const { t } = useTranslation();
+  const formatter = useFormatter();
+  const nowMs = useNow();
+  const { status: locationStatus, utcOffsetMinutes } = location;
   const { form, savedOffer, lastAction, submitAction } = editor;
   const offerStatus = savedOffer?.status ?? 'draft';
   const actions = listActions(offerStatus, locationStatus);
+  // The window is prefilled and can be below the fold, so it is repeated next to the buttons.
+  const note =
+    locationStatus === 'active'
+      ? t('offerEditor.window.summary', {
+          window: formatter.formatPickupWindow({ ...form.values.window, utcOffsetMinutes }, nowMs),
+        })
+      : t(`offerEditor.cannotPublish.${locationStatus}`);
 
   function getLabel(action: OfferAction): string {
     return action === 'save' && offerStatus === 'draft'
@@ -35,11 +47,9 @@ export default function OfferActions({ editor, locationStatus }: OfferActionsPro
 
   return (
     <>
-      {locationStatus !== 'active' && (
-        <ThemedText variant="caption" color="muted" className="text-center">
-          {t(`offerEditor.cannotPublish.${locationStatus}`)}
-        </ThemedText>
-      )}
+      <ThemedText variant="caption" color="body" className="text-center">
+        {note}
+      </ThemedText>
       <View className="flex-row flex-wrap gap-2">
         {actions.map((action, index) => {
           const isMain = index === actions.length - 1;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CATEGORY_APPEARANCE } from '../../components/categoryAppearance';
 import ChoiceChip from '../../components/ChoiceChip';
 import ChipGroup from '../../components/forms/ChipGroup';
 import DraftFormLayout, { FieldAnchor } from '../../components/forms/DraftFormLayout';
@@ -48,7 +47,7 @@ export default function OfferEditor(props: OfferEditorProps): ReactElement {
           }
         />
       }
-      actions={<OfferActions editor={editor} locationStatus={location.status} />}
+      actions={<OfferActions editor={editor} location={location} />}
     >
       <FieldAnchor field="photos">
         <PhotosField
@@ -74,7 +73,6 @@ export default function OfferEditor(props: OfferEditorProps): ReactElement {
             key={category}
             role="radio"
             label={t(`common.contentsCategory.${category}`)}
-            icon={CATEGORY_APPEARANCE[category].icon}
             isSelected={category === values.contentsCategory}
             onPress={() => form.changeValues({ contentsCategory: category })}
           />

@@ -38,5 +38,5 @@ export default function OfferPreview({
     distanceKm: null,
     updatedAt: new Date(nowMs).toISOString(),
   };
-  return <OfferCard offer={offer} />;
+  return <OfferCard offer={offer} isPreview />;
 }

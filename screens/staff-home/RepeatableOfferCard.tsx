@@ -31,7 +31,7 @@ export default function RepeatableOfferCard({
       <Photo
         url={offer.photos[0]}
         category={offer.contentsCategory}
-        className="h-[68px] w-[68px] rounded-field"
+        className="h-14 w-14 rounded-field"
       />
       <View className="flex-1 gap-1">
         <ThemedText variant="row" numberOfLines={2}>

@@ -1,8 +1,4 @@
-import {
-  type NavigationProp,
-  type StaticScreenProps,
-  useNavigation,
-} from '@react-navigation/native';
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -54,7 +50,7 @@ function StaffDashboard({ location, section }: StaffDashboardProps): ReactElemen
         />
       </View>
       {section === 'orders' ? (
-        <StaffOrderList query={ordersQuery} locationStatus={location.status} />
+        <StaffOrderList query={ordersQuery} />
       ) : (
         <StaffOfferList locationStatus={location.status} />
       )}

@@ -13,7 +13,6 @@ import { useFormatter } from '../../i18n/useFormatter';
 import type { Offer, OfferStatus } from '../../shared/contract/offers';
 import { hasWindowEnded } from '../../shared/rules/pickup-window';
 import type { Tone } from '../../theme/tones';
-import { joinDetails } from '../../utils/joinDetails';
 import { getSoldCount } from '../../utils/staffOffers';
 import { PublishDraftButton, SaleControls } from './OfferControls';
 
@@ -53,7 +52,7 @@ export default function StaffOfferCard({
         <Photo
           url={offer.photos[0]}
           category={offer.contentsCategory}
-          className="h-[68px] w-[68px] rounded-field"
+          className="h-14 w-14 rounded-field"
         />
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-start gap-1">
@@ -62,9 +61,12 @@ export default function StaffOfferCard({
             </ThemedText>
             <Icon icon={ChevronRight} size={18} color="muted" />
           </View>
-          <ThemedText variant="caption" color="muted">
-            {joinDetails(formatter.formatPickupWindow(offer, nowMs), formatMoney(offer.priceKzt))}
-          </ThemedText>
+          <View className="flex-row flex-wrap gap-x-1.5">
+            <ThemedText variant="caption" color="muted">
+              {formatter.formatPickupWindow(offer, nowMs)}
+            </ThemedText>
+            <ThemedText variant="caption">{formatMoney(offer.priceKzt)}</ThemedText>
+          </View>
           <View className="mt-0.5 flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <Badge label={t(`staff.offerStatus.${status}`)} tone={STATUS_TONES[status]} />
             {!isDraft && (

@@ -2,8 +2,9 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
+import OfflineBanner from '../../components/OfflineBanner';
 import QueryFallback from '../../components/QueryFallback';
 import ScrollContent from '../../components/ScrollContent';
 import SectionTitle from '../../components/SectionTitle';
@@ -17,10 +18,11 @@ import { useNow } from '../../hooks/useNow';
 import type { LocationStatus } from '../../shared/contract/locations';
 import type { Offer } from '../../shared/contract/offers';
 import { groupStaffOffers } from '../../utils/staffOffers';
+import DaySummaryCard from './DaySummaryCard';
 import ListSkeleton from './ListSkeleton';
+import LocationStatusCallout from './LocationStatusCallout';
 import RepeatableOfferCard from './RepeatableOfferCard';
 import StaffOfferCard from './StaffOfferCard';
-import StaffOverview from './StaffOverview';
 
 interface OfferGroupsProps {
   offers: Offer[];
@@ -34,11 +36,13 @@ function OfferGroups({ offers, canPublish }: OfferGroupsProps): ReactElement {
 
   if (offers.length === 0) {
     return (
-      <StatusMessage
-        icon={PackageOpen}
-        title={t('staff.offers.empty.title')}
-        description={t(canPublish ? 'staff.offers.empty.publish' : 'staff.offers.empty.prepare')}
-      />
+      <View className="-m-5 grow">
+        <StatusMessage
+          icon={PackageOpen}
+          title={t('staff.offers.empty.title')}
+          description={t(canPublish ? 'staff.offers.empty.publish' : 'staff.offers.empty.prepare')}
+        />
+      </View>
     );
   }
   return (
@@ -73,21 +77,25 @@ export default function StaffOfferList({
       className="gap-3 px-5 pt-1"
       refreshControl={<RefreshControl {...refreshProps} />}
     >
-      <StaffOverview status={locationStatus} dataUpdatedAt={query.dataUpdatedAt} />
-      <SectionTitle
-        title={t('staff.offers.title')}
-        className="mt-1"
-        trailing={
-          <ActionButton
-            label={t('offerEditor.heading.create')}
-            icon={Plus}
-            size="small"
-            onPress={() => navigation.navigate('OfferEditor')}
-          />
-        }
-      />
+      {query.data && <OfflineBanner dataUpdatedAt={query.dataUpdatedAt} className="" />}
+      {locationStatus !== 'active' && <LocationStatusCallout status={locationStatus} />}
       {query.data ? (
-        <OfferGroups offers={query.data} canPublish={locationStatus === 'active'} />
+        <>
+          {locationStatus !== 'pending' && <DaySummaryCard />}{' '}
+          <SectionTitle
+            title={t('staff.offers.title')}
+            className="mt-1"
+            trailing={
+              <ActionButton
+                label={t('offerEditor.heading.create')}
+                icon={Plus}
+                size="small"
+                onPress={() => navigation.navigate('OfferEditor')}
+              />
+            }
+          />
+          <OfferGroups offers={query.data} canPublish={locationStatus === 'active'} />
+        </>
       ) : (
         <QueryFallback query={query} skeleton={<ListSkeleton />} />
       )}

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import Icon from '../../components/Icon';
+import OfflineBanner from '../../components/OfflineBanner';
 import QueryFallback from '../../components/QueryFallback';
 import SectionTitle from '../../components/SectionTitle';
 import StatusMessage from '../../components/StatusMessage';
@@ -19,14 +20,12 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { useNow } from '../../hooks/useNow';
 import { formatTimeRange } from '../../i18n/formatter';
 import type { ZonedPickupWindow } from '../../shared/contract/common';
-import type { LocationStatus } from '../../shared/contract/locations';
 import type { StaffOrder } from '../../shared/contract/orders';
 import { MINUTE_MS } from '../../shared/rules/time';
 import { buildStaffOrderRows, type StaffOrderListRow } from '../../utils/staffOrders';
 import CancelOrderSheet from './CancelOrderSheet';
 import ListSkeleton from './ListSkeleton';
 import StaffOrderCard from './StaffOrderCard';
-import StaffOverview from './StaffOverview';
 
 interface WindowHeadingProps {
   window: ZonedPickupWindow;
@@ -70,13 +69,9 @@ function NotificationButton(): ReactElement | null {
 
 interface StaffOrderListProps {
   query: UseQueryResult<StaffOrder[]>;
-  locationStatus: LocationStatus;
 }
 
-export default function StaffOrderList({
-  query,
-  locationStatus,
-}: StaffOrderListProps): ReactElement {
+export default function StaffOrderList({ query }: StaffOrderListProps): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNow(MINUTE_MS);
   const bottomInset = useBottomInset();
@@ -105,8 +100,8 @@ export default function StaffOrderList({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: bottomInset + 16 }}
         ListHeaderComponent={
-          <View className="gap-3 pb-3 pt-1">
-            <StaffOverview status={locationStatus} dataUpdatedAt={query.dataUpdatedAt} />
+          <View className="gap-3 py-1">
+            <OfflineBanner dataUpdatedAt={query.dataUpdatedAt} className="" />
             <NotificationButton />
           </View>
         }

@@ -4,6 +4,7 @@ import type { CodeScannerProps, ScannerError } from '../../../services/ports/Cod
 
 const FRAME_INTERVAL_MS = 100;
 
+const PREVIEW_STYLE: CSSProperties = { position: 'absolute', inset: 0, background: '#3b3b3b' };
 const CONTROLS_STYLE: CSSProperties = {
   position: 'absolute',
   inset: '0 0 auto',
@@ -49,6 +50,7 @@ export default function BrowserCodeScanner({
   }
   return (
     <>
+      <div style={PREVIEW_STYLE} />
       {children}
       <details data-dev-tool style={CONTROLS_STYLE}>
         <summary>Fake camera (dev only)</summary>
