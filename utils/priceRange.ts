@@ -1,5 +1,10 @@
 import type { FieldError } from '../shared/contract/errors';
+import { OFFER_PRICE_KZT } from '../shared/rules/limits';
+import { validateInteger } from '../shared/rules/validation';
 import type { CatalogFilters } from './catalogFilters';
+import { parseAmount } from './parseAmount';
+
+const PRICE_FILTER_KZT = { ...OFFER_PRICE_KZT, min: 0 };
 
 export const PRICE_BOUNDS = ['minPrice', 'maxPrice'] as const;
 export type PriceRangeText = Record<(typeof PRICE_BOUNDS)[number], string>;
@@ -12,10 +17,12 @@ export interface ParsedPriceRange extends Pick<CatalogFilters, keyof PriceRangeT
 export function parsePriceRange(text: PriceRangeText): ParsedPriceRange {
   const range: ParsedPriceRange = {};
   for (const bound of PRICE_BOUNDS.filter(name => text[name].trim() !== '')) {
-    if (!/^\d{1,7}$/.test(text[bound])) {
-      return { error: { bound, reason: { code: 'AMOUNT_NOT_NUMERIC' } } };
+    const { amountKzt = 0, error } = parseAmount(text[bound]);
+    const reason = error ?? validateInteger(amountKzt, PRICE_FILTER_KZT);
+    if (reason) {
+      return { error: { bound, reason } };
     }
-    range[bound] = Number(text[bound]);
+    range[bound] = amountKzt;
   }
   const { minPrice = 0, maxPrice = Infinity } = range;
   return minPrice > maxPrice ? { error: { bound: 'maxPrice', reason: 'reversed' } } : range;

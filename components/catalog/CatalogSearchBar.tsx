@@ -1,7 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useFilters } from '../../contexts/FiltersContext';
@@ -79,11 +80,16 @@ export default function CatalogSearchBar({
   const [isEditing, setIsEditing] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  useEffect(() => {
-    // Android's Back button hides the keyboard without blurring the input.
-    const subscription = Keyboard.addListener('keyboardDidHide', () => setIsEditing(false));
-    return () => subscription.remove();
-  }, []);
+  useFocusEffect(
+    useCallback(() => {
+      // Android's Back button hides the keyboard without blurring the input.
+      const subscription = Keyboard.addListener('keyboardDidHide', () => setIsEditing(false));
+      return () => {
+        subscription.remove();
+        Keyboard.dismiss();
+      };
+    }, []),
+  );
 
   function commitSearch(text: string): void {
     if (text !== '') {

@@ -25,12 +25,13 @@ function toPriceRangeText({ minPrice, maxPrice }: CatalogFilters): PriceRangeTex
   return { minPrice: String(minPrice ?? ''), maxPrice: String(maxPrice ?? '') };
 }
 
-/** Returns the number of offers that match `filters` and the current search. */
+/** Returns the number of offers that match `filters` and the search, once it is known. */
 function useMatchCount(filters: CatalogFilters, isValid: boolean): number | undefined {
   const { cityId, q, lat, lon } = useCatalogQuery();
   const debouncedFilters = useDebouncedValue(filters, COUNT_DEBOUNCE_MS);
   const countQuery = useOfferCountQuery({ cityId, q, lat, lon, ...debouncedFilters }, isValid);
-  return isValid ? countQuery.data : undefined;
+  const isCurrent = isValid && debouncedFilters === filters && !countQuery.isPlaceholderData;
+  return isCurrent ? countQuery.data : undefined;
 }
 
 /** Edits a draft of the filters. Closing the sheet discards the draft. */
@@ -74,10 +75,10 @@ export default function FilterSheet({ onClose }: { onClose: () => void }): React
       title={t('catalog.filters.title')}
       onClose={onClose}
       footer={
-        <View className="flex-row gap-2">
+        <View className="-ml-3 flex-row">
           <ActionButton
             label={t('catalog.filters.reset')}
-            variant="outlined"
+            variant="text"
             size="small"
             onPress={resetDraft}
           />
@@ -92,11 +93,11 @@ export default function FilterSheet({ onClose }: { onClose: () => void }): React
     >
       <PickupTimeSection {...sectionProps} />
       <PriceRangeFields value={priceText} error={priceError} onChange={setPriceText} />
+      <DistanceSection {...sectionProps} />
       <CategorySection {...sectionProps} />
       <DietSection {...sectionProps} />
       <LocationSection {...sectionProps} />
       <RatingSection {...sectionProps} />
-      <DistanceSection {...sectionProps} />
     </BottomPanel>
   );
 }

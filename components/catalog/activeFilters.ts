@@ -9,7 +9,7 @@ export interface ActiveFilter {
 }
 
 export function formatMinRating(t: TFunction, minRating: number): string {
-  return t('catalog.filters.minRating', { rating: new Formatter(t).formatDecimal(minRating) });
+  return `${new Formatter(t).formatDecimal(minRating)}+`;
 }
 
 export function formatMaxDistance(t: TFunction, maxDistanceKm: number): string {
@@ -52,7 +52,9 @@ export function listActiveFilters(t: TFunction, filters: CatalogFilters): Active
     addEntry(t(`common.diet.${value}`), { diet: toggleListValue(diet, value) }),
   );
   if (minRating !== undefined) {
-    addEntry(formatMinRating(t, minRating), { minRating: undefined });
+    addEntry(t('catalog.filters.minRating', { rating: formatMinRating(t, minRating) }), {
+      minRating: undefined,
+    });
   }
   locationCategory?.forEach(value =>
     addEntry(t(`common.locationCategory.${value}`), {

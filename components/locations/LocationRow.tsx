@@ -46,7 +46,7 @@ export default function LocationRow({
           className="h-16 w-16 self-start rounded-field"
         />
         <View className="flex-1 gap-0.5">
-          <ThemedText variant="subtitle" numberOfLines={2}>
+          <ThemedText variant="subtitle" numberOfLines={2} className={action && 'pr-9'}>
             {location.name}
           </ThemedText>
           <View className="flex-row flex-wrap items-center gap-x-2">
@@ -60,7 +60,7 @@ export default function LocationRow({
           </ThemedText>
           {children}
         </View>
-        {action ? <View className="w-6" /> : <Icon icon={ChevronRight} size={18} color="muted" />}
+        {!action && <Icon icon={ChevronRight} size={18} color="muted" />}
       </Card>
       {action && <View className="absolute right-1 top-1">{action}</View>}
     </View>

@@ -55,12 +55,12 @@ function OfferCard({
             {offer.title}
           </ThemedText>
           <View className="flex-row items-center gap-2">
-            <ThemedText variant="caption" color="body" numberOfLines={1} className="shrink">
+            <ThemedText variant="label" color="body" numberOfLines={1} className="shrink">
               {offer.location.name}
             </ThemedText>
             <RatingLabel location={offer.location} />
           </View>
-          <View className="flex-row items-end gap-2">
+          <View className="mt-0.5 flex-row items-end gap-2">
             <View className="flex-1 pb-0.5">
               <PickupWindowLabel offer={offer} nowMs={nowMs} />
               <ThemedText variant="caption" color="muted">
@@ -76,9 +76,9 @@ function OfferCard({
           </View>
         </View>
         {/* Last in the tree, so that screen readers start with the title. */}
-        <View className="absolute left-3 right-16 top-3 flex-row flex-wrap gap-1.5">
-          <DiscountTag offer={offer} />
+        <View className="absolute aspect-[2/1] w-full items-start justify-between p-3">
           <OfferBadges offer={offer} nowMs={nowMs} />
+          <DiscountTag offer={offer} className="absolute bottom-3 right-3" />
         </View>
       </Card>
       {onFavoriteChange && (

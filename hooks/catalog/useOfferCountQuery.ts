@@ -2,7 +2,9 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { usePorts } from '../../contexts/PortsContext';
 import { cacheKeys } from '../../services/query/cacheKeys';
 import type { CatalogQuery } from '../../shared/contract/catalog';
-import { MINUTE_MS } from '../../shared/rules/time';
+import { SECOND_MS } from '../../shared/rules/time';
+
+const REFETCH_INTERVAL_MS = 30 * SECOND_MS;
 
 export function useOfferCountQuery(query: CatalogQuery, enabled: boolean): UseQueryResult<number> {
   const { apiClient } = usePorts();
@@ -10,7 +12,7 @@ export function useOfferCountQuery(query: CatalogQuery, enabled: boolean): UseQu
     queryKey: cacheKeys.catalog.offerCount(query),
     queryFn: async () => (await apiClient.countOffers(query)).count,
     placeholderData: keepPreviousData,
-    refetchInterval: MINUTE_MS,
+    refetchInterval: REFETCH_INTERVAL_MS,
     enabled,
   });
 }

@@ -5,19 +5,15 @@ import CatalogSearchBar from '../../components/catalog/CatalogSearchBar';
 import OfferCard from '../../components/offers/OfferCard';
 import OfflineBanner from '../../components/OfflineBanner';
 import PagedList from '../../components/PagedList';
-import QueryFallback from '../../components/QueryFallback';
 import ScreenLayout from '../../components/ScreenLayout';
 import { useCatalogQuery } from '../../hooks/catalog/useCatalogQuery';
-import { useLocationSearchQuery } from '../../hooks/catalog/useLocationSearchQuery';
 import { useOfferList } from '../../hooks/catalog/useOfferList';
 import { useOfferSort } from '../../hooks/catalog/useOfferSort';
 import { useFavorites } from '../../hooks/favorites/useFavorites';
 import type { CatalogOffer } from '../../shared/contract/catalog';
 import CatalogHeader from './CatalogHeader';
-import EmptyCatalog from './EmptyCatalog';
-import LocationMatches from './LocationMatches';
+import OfferListFooter from './OfferListFooter';
 import OfferListHeader from './OfferListHeader';
-import OfferListSkeleton from './OfferListSkeleton';
 import { useOfferListScroll } from './useOfferListScroll';
 
 export default function CatalogScreen(): ReactElement {
@@ -25,7 +21,6 @@ export default function CatalogScreen(): ReactElement {
   const [sort] = useOfferSort();
   const list = useOfferList({ ...catalogQuery, sort });
   const scrollProps = useOfferListScroll(list);
-  const { data: matchingLocations = [] } = useLocationSearchQuery(catalogQuery);
   const { favoriteIds, setFavorite } = useFavorites();
   const { query, offers } = list;
 
@@ -55,18 +50,7 @@ export default function CatalogScreen(): ReactElement {
         renderItem={renderOffer}
         onScrollBeginDrag={() => Keyboard.dismiss()}
         ListHeaderComponent={<OfferListHeader list={list} />}
-        footer={
-          offers ? (
-            <>
-              <LocationMatches
-                locations={matchingLocations.filter(location => location.liveOfferCount === 0)}
-              />
-              {offers.length === 0 && <EmptyCatalog />}
-            </>
-          ) : (
-            <QueryFallback query={query} skeleton={<OfferListSkeleton />} />
-          )
-        }
+        footer={<OfferListFooter list={list} catalogQuery={catalogQuery} />}
         {...scrollProps}
       />
     </ScreenLayout>

@@ -33,21 +33,33 @@ function CategoryBar(): ReactElement {
   );
 }
 
-/** Shows at most one message, so that the first card stays in view. */
-function ListMessage({ list }: { list: OfferList }): ReactElement | null {
+function ResultsSummary({
+  list,
+  loadedCount,
+}: {
+  list: OfferList;
+  loadedCount: number;
+}): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  if (isOffline) {
-    return list.matchesRequest ? null : (
-      <ThemedText variant="caption" color="muted" className="mb-3 px-5">
+  const { isRefetchError } = list.query;
+
+  if (isOffline && !list.matchesRequest) {
+    return (
+      <ThemedText variant="caption" color="muted" className="mb-3 mt-1 px-5">
         {t('catalog.cachedListNote')}
       </ThemedText>
     );
   }
-  if (list.query.isRefetchError && !list.query.isFetching) {
-    return <Callout tone="warning" message={t('catalog.refreshFailed')} className="mx-5 mb-3" />;
-  }
-  return <PositionHint />;
+  return (
+    <>
+      <ResultsBar loadedCount={loadedCount} hasNextPage={list.hasNextPage} />
+      {!isOffline && isRefetchError && (
+        <Callout tone="warning" message={t('catalog.refreshFailed')} className="mx-5 mb-3" />
+      )}
+      {!isOffline && !isRefetchError && <PositionHint />}
+    </>
+  );
 }
 
 export default function OfferListHeader({ list }: { list: OfferList }): ReactElement {
@@ -55,12 +67,7 @@ export default function OfferListHeader({ list }: { list: OfferList }): ReactEle
   return (
     <View>
       <CategoryBar />
-      {loadedCount > 0 && (
-        <>
-          <ResultsBar loadedCount={loadedCount} hasNextPage={list.hasNextPage} />
-          <ListMessage list={list} />
-        </>
-      )}
+      {loadedCount > 0 && <ResultsSummary list={list} loadedCount={loadedCount} />}
     </View>
   );
 }

@@ -12,7 +12,7 @@ function PageIndicator({ index, total }: { index: number; total: number }): Reac
       accessible
       role="img"
       aria-label={t('offer.photoPosition', { number: index + 1, total })}
-      className="absolute bottom-8 flex-row gap-1.5 self-center rounded-full bg-black/40 px-2 py-1.5"
+      className="absolute bottom-9 right-5 flex-row gap-1.5 rounded-full bg-black/40 px-2 py-1.5"
     >
       {Array.from({ length: total }, (_, dotIndex) => (
         <View

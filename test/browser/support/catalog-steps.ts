@@ -1,0 +1,39 @@
+import type { Page } from '@playwright/test';
+
+export const OFFER_LIST_URL = /\/v1\/offers\?/;
+export const ALMATY_CENTER = { latitude: 43.245, longitude: 76.93 };
+export const EMPTY_CATALOG_MESSAGE =
+  'No boxes right now in this city — try later or widen filters.';
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name });
+}
+
+export function getOfferCards(page: Page, title = '') {
+  return getButton(page, /usually/).filter({ hasText: title });
+}
+
+/** Returns the cards in the viewport from top to bottom. Recycling makes the DOM order differ. */
+export function readVisibleCards(page: Page) {
+  return getOfferCards(page).evaluateAll(cards =>
+    cards
+      .map(card => ({ title: card.innerText.split('\n')[0], rect: card.getBoundingClientRect() }))
+      .filter(({ rect }) => rect.bottom > 0 && rect.top < innerHeight)
+      .map(({ title, rect }) => ({ title, top: Math.round(rect.top) }))
+      .sort((a, b) => a.top - b.top),
+  );
+}
+
+export async function readVisibleTitles(page: Page) {
+  return (await readVisibleCards(page)).map(card => card.title);
+}
+
+export async function scrollDown(page: Page, distance: number) {
+  await page.mouse.move(160, 380);
+  await page.mouse.wheel(0, distance);
+}
+
+export async function grantPosition(page: Page, position = ALMATY_CENTER) {
+  await page.context().setGeolocation(position);
+  await page.context().grantPermissions(['geolocation']);
+}

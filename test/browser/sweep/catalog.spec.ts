@@ -1,0 +1,111 @@
+import { expect } from '@playwright/test';
+import { TEST_BUYER } from '../../../dev/test-logins.ts';
+import { toAlmatyTime } from '../../setup/api-driver.ts';
+import {
+  EMPTY_CATALOG_MESSAGE,
+  getButton,
+  getOfferCards,
+  grantPosition,
+  OFFER_LIST_URL,
+  scrollDown,
+} from '../support/catalog-steps.ts';
+import {
+  blockApi,
+  demoTest,
+  failRequests,
+  openApp,
+  signInAsTestLogin,
+  suspendRequests,
+  test,
+} from '../support/fixtures.ts';
+import { sweepScreen } from '../support/sweep-screen.ts';
+
+demoTest('catalog with a position', async ({ page, api }) => {
+  await grantPosition(page);
+  await openApp(page, await signInAsTestLogin(api, TEST_BUYER));
+  await expect(getOfferCards(page).first()).toBeVisible();
+  await sweepScreen(page, 'catalog');
+
+  await getButton(page, 'Filters').click();
+  await page.getByRole('checkbox', { name: 'Today' }).click();
+  await page.getByRole('textbox', { name: 'Price up to' }).fill('2000');
+  await page.getByRole('checkbox', { name: 'Halal' }).click();
+  await sweepScreen(page, 'catalog-filter-sheet');
+
+  await getButton(page, /^Show \d+ box/).click();
+  await expect(getButton(page, 'Remove filter: Halal')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await scrollDown(page, 400);
+  await sweepScreen(page, 'catalog-filtered');
+
+  await blockApi(page);
+  await page.reload();
+  await expect(page.getByText('This is your last saved list')).toBeVisible();
+  await sweepScreen(page, 'catalog-offline');
+});
+
+demoTest('catalog without a position', async ({ page, api }) => {
+  await openApp(page, await signInAsTestLogin(api, TEST_BUYER));
+  await getButton(page, 'See what is near you').click();
+  await sweepScreen(page, 'catalog-position-prompt');
+
+  await getButton(page, 'Not now').click();
+  await getButton(page, 'Sort: Earliest pickup').click();
+  await sweepScreen(page, 'catalog-sort-sheet');
+});
+
+demoTest('catalog search', async ({ page, api }) => {
+  await openApp(page, await signInAsTestLogin(api, TEST_BUYER));
+  await page.getByRole('searchbox').fill('Тихая буханка');
+  await expect(page.getByText('Places with no boxes right now')).toBeVisible();
+  await sweepScreen(page, 'catalog-search-location');
+
+  await getButton(page, 'Clear search').click();
+  await page.getByRole('searchbox').click();
+  await expect(getButton(page, 'Clear history')).toBeVisible();
+  await sweepScreen(page, 'catalog-search-recent');
+});
+
+test('catalog loading, error and empty states', async ({ page, api }) => {
+  await failRequests(page, OFFER_LIST_URL);
+  const resumeRequests = await suspendRequests(page, OFFER_LIST_URL);
+  await openApp(page, await api.signIn({ cityId: 'oskemen' }));
+  await expect(getButton(page, 'Oskemen')).toBeVisible();
+  await sweepScreen(page, 'catalog-loading');
+
+  resumeRequests();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await sweepScreen(page, 'catalog-error');
+
+  await page.unroute(OFFER_LIST_URL);
+  await page.reload();
+  await expect(page.getByText(EMPTY_CATALOG_MESSAGE)).toBeVisible();
+  await sweepScreen(page, 'catalog-empty');
+
+  await api.backoffice.patch('/v1/backoffice/cities/oskemen', { active: false });
+  await page.reload();
+  await expect(page.getByText('This city is paused')).toBeVisible();
+  await sweepScreen(page, 'catalog-city-inactive');
+});
+
+test('catalog with long texts, far from the city', async ({ page, api }) => {
+  const staff = await api.createStaff({
+    name: 'Семейная пекарня-кондитерская «Алтын дән» на Жибек Жолы',
+  });
+  await api.publishOffer(staff, {
+    title: 'Большой семейный бокс с выпечкой, пирогами и пирожными',
+    priceKzt: 12_500,
+    originalPriceKzt: 125_000,
+    stockTotal: 1,
+    pickupStart: toAlmatyTime('11:00'),
+    pickupEnd: toAlmatyTime('12:25'),
+  });
+  await grantPosition(page, { latitude: 51.14, longitude: 71.43 });
+  await openApp(page, await api.signIn());
+  await expect(getOfferCards(page)).toContainText('Last box');
+  await sweepScreen(page, 'catalog-long-text');
+
+  await getButton(page, 'Filters').click();
+  await getButton(page, 'Locate me again').scrollIntoViewIfNeeded();
+  await sweepScreen(page, 'catalog-filter-sheet-no-position');
+});
