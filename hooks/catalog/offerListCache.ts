@@ -21,6 +21,14 @@ export function buildOfferListKey({ lat, lon, ...request }: OfferListQuery): Que
   return cacheKeys.catalog.offerList(request);
 }
 
+/** An empty result of a search or a filter says nothing about the rest of the city. */
+export function isUsefulOffline({ pages }: OfferListData): boolean {
+  return pages.some(
+    ({ items, request: { cityId, sort, lat, lon, ...filters } }) =>
+      items.length > 0 || Object.values(filters).every(value => value === undefined),
+  );
+}
+
 /** Returns the cached lists that match `queryKey`, newest first. */
 function findCachedLists(
   queryClient: QueryClient,
@@ -37,7 +45,9 @@ export function findLatestOfferList(
   queryClient: QueryClient,
   cityId: string,
 ): CacheEntry<OfferListData> | undefined {
-  return findCachedLists(queryClient, cacheKeys.catalog.offerList({ cityId }))[0];
+  return findCachedLists(queryClient, cacheKeys.catalog.offerList({ cityId })).find(list =>
+    isUsefulOffline(list.data),
+  );
 }
 
 export function findListedOffer(

@@ -11,13 +11,20 @@ import { cacheKeys } from '../../services/query/cacheKeys';
 import { buildOfflineOptions } from '../../services/query/offlineCache';
 import type { OfferListQuery } from '../../shared/contract/catalog';
 import { HOUR_MS, SECOND_MS } from '../../shared/rules/time';
-import { buildOfferListKey, type OfferListData, type OfferPage } from './offerListCache';
+import {
+  buildOfferListKey,
+  isUsefulOffline,
+  type OfferListData,
+  type OfferPage,
+} from './offerListCache';
 
 /** The first page has the smaller default size, so that it arrives quickly. */
 const NEXT_PAGE_SIZE = 50;
 // A refetch requests every loaded page, so both periods grow with the page count.
 const REFETCH_INTERVAL_PER_PAGE_MS = 15 * SECOND_MS;
-const STALE_TIME_PER_EXTRA_PAGE_MS = 5 * SECOND_MS;
+const STALE_TIME_PER_PAGE_MS = 5 * SECOND_MS;
+/** A list of up to this many pages is refetched on every focus. */
+const SHORT_LIST_PAGE_COUNT = 2;
 
 function getPageCount(data: OfferListData | undefined): number {
   return data?.pages.length ?? 1;
@@ -45,9 +52,10 @@ export function useOfferListQuery(request: OfferListQuery): UseInfiniteQueryResu
     // The default sort depends on the permission.
     enabled: positionStatus !== 'checking',
     subscribed: useIsFocused(),
-    staleTime: ({ state }) => (getPageCount(state.data) - 1) * STALE_TIME_PER_EXTRA_PAGE_MS,
+    staleTime: ({ state }) =>
+      Math.max(0, getPageCount(state.data) - SHORT_LIST_PAGE_COUNT) * STALE_TIME_PER_PAGE_MS,
     refetchInterval: ({ state }) => getPageCount(state.data) * REFETCH_INTERVAL_PER_PAGE_MS,
-    ...buildOfflineOptions('catalog'),
+    ...buildOfflineOptions('catalog', isUsefulOffline),
     // Each search text has its own list, so these must not stay in memory.
     ...(request.q !== undefined && { gcTime: HOUR_MS }),
   });

@@ -1,12 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useCallback, useEffect, useRef } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
 import type { OfferList } from '../../hooks/catalog/useOfferList';
 import type { CatalogOffer } from '../../shared/contract/catalog';
 
-const TOP_THRESHOLD = 10;
-const VISIBLE_CONTENT_POSITION = { autoscrollToTopThreshold: TOP_THRESHOLD };
+const MAX_TOP_OFFSET = 100;
 
 interface ScrollProps extends Pick<
   FlashListProps<CatalogOffer>,
@@ -21,27 +19,28 @@ interface ScrollProps extends Pick<
  */
 export function useOfferListScroll({ listId, offers }: OfferList): ScrollProps {
   const ref = useRef<FlashListRef<CatalogOffer>>(null);
-  const isAtTopRef = useRef(true);
   const firstOfferId = offers?.[0]?.id;
-  useScrollToTop(ref);
+  const [isAtTop, setIsAtTop] = useState(true);
+  const [firstOfferIdAtTop, setFirstOfferIdAtTop] = useState(firstOfferId);
+  if (isAtTop && firstOfferId !== firstOfferIdAtTop) {
+    setFirstOfferIdAtTop(firstOfferId);
+  }
 
+  useScrollToTop(ref);
   useEffect(() => {
     ref.current?.scrollToTop({ animated: false });
   }, [listId]);
 
-  useEffect(() => {
-    if (isAtTopRef.current) {
-      ref.current?.scrollToTop({ animated: false });
-    }
-  }, [firstOfferId]);
+  // FlashList anchors the scroll position to the first visible key, so new keys release the anchor.
+  const keyExtractor = useCallback(
+    (offer: CatalogOffer) => `${offer.id}:${firstOfferIdAtTop}:${listId}`,
+    [firstOfferIdAtTop, listId],
+  );
 
   return {
     ref,
-    // With `listId` in the key, FlashList does not follow a card into another result set.
-    keyExtractor: useCallback((offer: CatalogOffer) => offer.id + listId, [listId]),
-    maintainVisibleContentPosition: VISIBLE_CONTENT_POSITION,
-    onScroll: useCallback(({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
-      isAtTopRef.current = nativeEvent.contentOffset.y <= TOP_THRESHOLD;
-    }, []),
+    keyExtractor,
+    maintainVisibleContentPosition: { disabled: false },
+    onScroll: event => setIsAtTop(event.nativeEvent.contentOffset.y <= MAX_TOP_OFFSET),
   };
 }

@@ -33,6 +33,14 @@ async function scrollToOffer(page, offer) {
   return [...seenTitles];
 }
 
+/** Returns the card's vertical position in the viewport. */
+async function centerOffer(page, offer) {
+  const card = getOfferCards(page, offer.title);
+  await scrollToOffer(page, offer);
+  await card.evaluate(element => element.scrollIntoView({ block: 'center' }));
+  return (await card.boundingBox()).y;
+}
+
 async function sellOut(api, offer) {
   await api.createReservedOrder(await api.signIn(), offer, offer.stockTotal);
 }
@@ -57,15 +65,24 @@ test('the scroll position survives a detail screen and a removed row above', asy
   offers,
 }) => {
   const card = getOfferCards(page, offers[24].title);
-  await scrollToOffer(page, offers[24]);
-  await card.evaluate(element => element.scrollIntoView({ block: 'center' }));
-  const { y: expectedY } = await card.boundingBox();
+  const expectedY = await centerOffer(page, offers[24]);
 
   await card.click();
   await sellOut(api, offers[0]);
   await getButton(page, 'Back').click();
 
-  await expect(page.getByText(`${OFFER_COUNT - 1} boxes`)).toBeAttached({ timeout: 60_000 });
+  await expect(page.getByText(`${OFFER_COUNT - 1} boxes`)).toBeAttached();
+  await expect.poll(async () => (await card.boundingBox()).y).toBeCloseTo(expectedY, -1);
+});
+
+test('the scroll position survives a visit to another tab', async ({ page, offers }) => {
+  const card = getOfferCards(page, offers[10].title);
+  const expectedY = await centerOffer(page, offers[10]);
+
+  await page.getByRole('tab', { name: 'Cart' }).click();
+  await expect(page.getByText('Your cart is empty')).toBeVisible();
+  await page.getByRole('tab', { name: 'Catalog' }).click();
+
   await expect.poll(async () => (await card.boundingBox()).y).toBeCloseTo(expectedY, -1);
 });
 

@@ -113,7 +113,7 @@ test('each filter narrows the list until its chip is removed', async ({ page, ap
     ['Tomorrow', CHEAPEST],
     ['Halal', CHEAPEST],
     ['Store', EARLIEST],
-    ['4.5 and up', EARLIEST],
+    ['4.5+', EARLIEST],
     ['Within 1 km', NEAREST],
     ['Favourites only', NEAREST],
   ]) {
@@ -122,7 +122,7 @@ test('each filter narrows the list until its chip is removed', async ({ page, ap
     await getButton(page, 'Show 1 box').click();
     await expectTitles(page, [expectedTitle]);
 
-    await getButton(page, `Remove filter: ${label}`).click();
+    await getButton(page, 'Remove filter').filter({ hasText: label }).click();
     await expect(getOfferCards(page)).toHaveCount(3);
   }
 });

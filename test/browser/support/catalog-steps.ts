@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 export const OFFER_LIST_URL = /\/v1\/offers\?/;
-export const ALMATY_CENTER = { latitude: 43.245, longitude: 76.93 };
+const ALMATY_CENTER = { latitude: 43.245, longitude: 76.93 };
 export const EMPTY_CATALOG_MESSAGE =
   'No boxes right now in this city — try later or widen filters.';
 
@@ -13,19 +13,15 @@ export function getOfferCards(page: Page, title = '') {
   return getButton(page, /usually/).filter({ hasText: title });
 }
 
-/** Returns the cards in the viewport from top to bottom. Recycling makes the DOM order differ. */
-export function readVisibleCards(page: Page) {
+/** Returns the titles in the viewport from top to bottom. Recycling makes the DOM order differ. */
+export function readVisibleTitles(page: Page) {
   return getOfferCards(page).evaluateAll(cards =>
     cards
       .map(card => ({ title: card.innerText.split('\n')[0], rect: card.getBoundingClientRect() }))
       .filter(({ rect }) => rect.bottom > 0 && rect.top < innerHeight)
-      .map(({ title, rect }) => ({ title, top: Math.round(rect.top) }))
-      .sort((a, b) => a.top - b.top),
+      .sort((a, b) => a.rect.top - b.rect.top)
+      .map(card => card.title),
   );
-}
-
-export async function readVisibleTitles(page: Page) {
-  return (await readVisibleCards(page)).map(card => card.title);
 }
 
 export async function scrollDown(page: Page, distance: number) {

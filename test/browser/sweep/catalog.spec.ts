@@ -106,6 +106,7 @@ test('catalog with long texts, far from the city', async ({ page, api }) => {
   await sweepScreen(page, 'catalog-long-text');
 
   await getButton(page, 'Filters').click();
-  await getButton(page, 'Locate me again').scrollIntoViewIfNeeded();
+  await page.getByRole('textbox', { name: 'Price from' }).fill('1500,50');
+  await expect(getButton(page, 'Locate me again')).toBeVisible();
   await sweepScreen(page, 'catalog-filter-sheet-no-position');
 });
