@@ -32,8 +32,21 @@ export function CityIdField(): PropertyDecorator {
   return NormalizedStringField(value => normalizeLine(value).toLowerCase());
 }
 
+/** Converts other standard spellings, such as `2030-01-07 19:00+0500`, to the one `Date` defines. */
+export function normalizeTimestamp(text: string): string {
+  return text
+    .trim()
+    .toUpperCase()
+    .replace(/^([\d-]{10}) /, '$1T')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
 export function TimestampField(): PropertyDecorator {
-  return applyDecorators(Matches(ZONED_TIMESTAMP), IsISO8601({ strict: true }));
+  return applyDecorators(
+    NormalizedStringField(normalizeTimestamp),
+    Matches(ZONED_TIMESTAMP),
+    IsISO8601({ strict: true }),
+  );
 }
 
 export function LatitudeField(): PropertyDecorator {

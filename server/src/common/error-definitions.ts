@@ -13,9 +13,15 @@ const DELETION_BLOCKED_MESSAGES = {
   location_orders: 'Your location has paid orders or pending refunds',
 };
 
+/** These two names in `fields` refer to the request as a whole. */
+const MALFORMED_REQUEST_MESSAGES = new Map([
+  ['body', 'the body is not a well-formed JSON object or form, or is nested too deeply'],
+  ['request', 'the URL or a header is malformed, or the Content-Type is not application/json'],
+]);
+
 function describeFieldErrors({ fields }: ErrorDetailsByCode['VALIDATION_FAILED']): string {
   const descriptions = Object.entries(fields).flatMap(([name, error]) =>
-    error ? [`${name} (${error.code})`] : [],
+    error ? [MALFORMED_REQUEST_MESSAGES.get(name) ?? `${name} (${error.code})`] : [],
   );
   return `Invalid input: ${descriptions.join(', ')}`;
 }

@@ -11,7 +11,7 @@ declare module 'fastify' {
   }
 }
 
-const IDEMPOTENCY_KEY_FORMAT = /^[\x21-\x7e]{1,200}$/;
+export const IDEMPOTENCY_KEY_FORMAT = /^[\x21-\x7e]{1,200}$/;
 
 export function getRequest(context: ExecutionContext): FastifyRequest {
   return context.switchToHttp().getRequest<FastifyRequest>();

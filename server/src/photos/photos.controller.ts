@@ -1,7 +1,8 @@
 import { Controller, Get, Post, Query, Req, Res } from '@nestjs/common';
+import { ApiBody, ApiConsumes, ApiOkResponse } from '@nestjs/swagger';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { API_PATHS } from '../../../shared/contract/paths.ts';
-import type { UploadedPhoto } from '../../../shared/contract/photos.ts';
+import { PHOTO_PURPOSES, type UploadedPhoto } from '../../../shared/contract/photos.ts';
 import { Access } from '../common/access.ts';
 import { isBackofficeToken } from '../common/backoffice-token.ts';
 import { RateLimitPerMinute } from '../common/rate-limit.ts';
@@ -27,6 +28,17 @@ export class PhotosController {
 
   @Post(API_PATHS.photos)
   @RateLimitPerMinute(UPLOADS_PER_MINUTE)
+  @ApiConsumes('multipart/form-data')
+  @ApiBody({
+    schema: {
+      type: 'object',
+      properties: {
+        file: { type: 'string', format: 'binary' },
+        purpose: { type: 'string', enum: [...PHOTO_PURPOSES] },
+      },
+      required: ['file', 'purpose'],
+    },
+  })
   async uploadPhoto(
     @CurrentUserId() userId: string,
     @Req() request: FastifyRequest,
@@ -37,6 +49,7 @@ export class PhotosController {
 
   @Get(API_PATHS.photo)
   @Access('optional-session')
+  @ApiOkResponse({ content: { 'image/webp': { schema: { type: 'string', format: 'binary' } } } })
   async getPhoto(
     @IdParam() photoId: string,
     @Query() { size }: PhotoQueryDto,

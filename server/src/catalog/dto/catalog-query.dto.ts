@@ -70,15 +70,15 @@ class CatalogQueryDto extends PositionQueryDto implements CatalogQuery {
   diet?: Diet[];
 
   @OptionalField()
-  @NumberParam()
   @IsInt()
+  @NumberParam()
   @Min(0)
   @Max(Number.MAX_SAFE_INTEGER)
   minPrice?: number;
 
   @OptionalField()
-  @NumberParam()
   @IsInt()
+  @NumberParam()
   @Min(0)
   @Max(Number.MAX_SAFE_INTEGER)
   maxPrice?: number;
