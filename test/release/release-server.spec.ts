@@ -107,6 +107,15 @@ describe('a running server', () => {
     expect(body.city.id).toBe('almaty');
   });
 
+  test('serves the OpenAPI document without a token', async () => {
+    const { openapi, paths } = await api.anonymous.get('/openapi.json');
+
+    expect(openapi).toBe('3.1.0');
+    expect(paths['/v1/orders'].post.responses[201].content).toEqual({
+      'application/json': { schema: { $ref: '#/components/schemas/Order' } },
+    });
+  });
+
   test.for([
     ['GET', '/dev/sms'],
     ['POST', '/dev/clock'],
