@@ -8,12 +8,12 @@ interface PropertySchema {
   nullable?: boolean;
 }
 
-export interface DtoSchema {
+type DtoSchema = {
   type: 'object';
   properties: Record<string, { default: unknown }>;
   required: string[];
   additionalProperties: false;
-}
+};
 
 /** Returns the class that `@Type` assigns to a property, which only a transformation reveals. */
 function getNestedClass(dtoClass: Type<object>, propertyName: string): Type<object> {

@@ -46,7 +46,7 @@ export class SourceTypes {
       module: ts.ModuleKind.NodeNext,
       strict: true,
     });
-    this.generator = createGenerator({ tsProgram: program, encodeRefs: false, topRef: false });
+    this.generator = createGenerator({ tsProgram: program, encodeRefs: false });
     this.statements = program
       .getSourceFiles()
       .filter(file => !file.isDeclarationFile)
