@@ -5,7 +5,7 @@ import { mapPage, PageQueryDto } from '../common/pagination.ts';
 import type { RefundEntity } from './entities/refund.entity.ts';
 import { RefundsService } from './refunds.service.ts';
 
-interface OwedRefund {
+export interface OwedRefund {
   id: string;
   orderId: string;
   paymentRef: string;

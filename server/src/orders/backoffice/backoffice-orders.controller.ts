@@ -1,7 +1,9 @@
 import { Body, Controller, Get, HttpCode, Post, Query, StreamableFile } from '@nestjs/common';
+import { ApiOkResponse } from '@nestjs/swagger';
+import type { Page } from '../../../../shared/contract/common.ts';
 import { Access } from '../../common/access.ts';
 import { IdParam } from '../../common/request-params.ts';
-import { BackofficeRefundDto } from '../dto/order.dto.ts';
+import { BackofficeRefundDto, OrderNumberQueryDto } from '../dto/order.dto.ts';
 import { StatementQueryDto } from '../dto/statement-query.dto.ts';
 import type { BackofficeOrder } from '../order.mapper.ts';
 import { BackofficeOrdersService } from './backoffice-orders.service.ts';
@@ -14,6 +16,11 @@ export class BackofficeOrdersController {
     private readonly backofficeOrders: BackofficeOrdersService,
     private readonly statement: StatementService,
   ) {}
+
+  @Get('orders')
+  async findOrders(@Query() query: OrderNumberQueryDto): Promise<Page<BackofficeOrder>> {
+    return { items: await this.backofficeOrders.findByNumber(query.number), nextCursor: null };
+  }
 
   @Get('orders/:id')
   getOrder(@IdParam() orderId: string): Promise<BackofficeOrder> {
@@ -30,6 +37,7 @@ export class BackofficeOrdersController {
   }
 
   @Get('statement.csv')
+  @ApiOkResponse({ content: { 'text/csv': { schema: { type: 'string' } } } })
   async getStatement(@Query() query: StatementQueryDto): Promise<StreamableFile> {
     return new StreamableFile(await this.statement.createCsvStream(query), {
       type: 'text/csv; charset=utf-8',

@@ -1,4 +1,5 @@
 import { Body, Controller, HttpCode, Post } from '@nestjs/common';
+import { ApiBody } from '@nestjs/swagger';
 import { API_PATHS } from '../../../../shared/contract/paths.ts';
 import { Access } from '../../common/access.ts';
 import { PAYMENT_ID_FORMAT } from '../../payments/entities/payment.entity.ts';
@@ -15,6 +16,7 @@ export class KaspiCallbackController {
   @Post(API_PATHS.kaspiCallback)
   @HttpCode(204)
   @Access('public')
+  @ApiBody({ schema: { type: 'object', properties: { paymentId: { type: 'string' } } } })
   async handleCallback(@Body('paymentId') value: unknown): Promise<void> {
     const paymentId = typeof value === 'number' ? String(value) : value;
     if (typeof paymentId === 'string' && PAYMENT_ID_FORMAT.test(paymentId)) {

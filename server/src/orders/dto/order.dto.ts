@@ -29,6 +29,9 @@ import {
   OptionalField,
 } from '../../common/dto-fields.ts';
 
+/** The upper limit of the `integer` column. */
+const MAX_ORDER_NUMBER = 2 ** 31 - 1;
+
 class OrderItemDto implements OrderItemInput {
   @NormalizedStringField(value => value.toLowerCase())
   @IsUUID()
@@ -56,6 +59,14 @@ export class OrderDto implements OrderInput {
 export class StaffCancellationDto implements StaffCancellationInput {
   @MultilineTextField()
   reason!: string;
+}
+
+export class OrderNumberQueryDto {
+  @Type(() => Number)
+  @IsInt()
+  @Min(1)
+  @Max(MAX_ORDER_NUMBER)
+  number!: number;
 }
 
 export class BackofficeRefundDto {
