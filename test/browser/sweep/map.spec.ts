@@ -60,7 +60,7 @@ demoTest('map of Astana', async ({ page, api }) => {
   await waitForMap(page);
   await sweepScreen(page, 'map-astana');
 
-  await page.getByRole('searchbox').fill('zzzz');
+  await page.getByRole('searchbox').fill('xylophone');
   await expect(page.getByText('No places match')).toBeVisible();
   await sweepScreen(page, 'map-no-matches');
 });
@@ -107,7 +107,7 @@ test('list in place of a failed map', async ({ page, api }) => {
   await expect(page.getByText('The map is unavailable')).toBeVisible();
   await sweepScreen(page, 'map-fallback');
 
-  await page.getByRole('searchbox').fill('zzzz');
+  await page.getByRole('searchbox').fill('xylophone');
   await expect(page.getByText('No places match')).toBeVisible();
   await sweepScreen(page, 'map-fallback-no-matches');
 });
