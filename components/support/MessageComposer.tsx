@@ -20,12 +20,18 @@ interface MessageComposerProps {
 export default function MessageComposer({ threadId, onSend }: MessageComposerProps): ReactElement {
   const { t } = useTranslation();
   const [isPickingPhoto, setIsPickingPhoto] = useState(false);
-  const form = useMessageForm(`supportMessageDraft:${threadId}`, onSend);
+  const form = useMessageForm(`supportMessageDraft:${threadId}`);
   const { text, photoUri } = form.values;
+
+  function sendDraft(draft: MessageDraft): void {
+    onSend(draft);
+    form.resetForm();
+  }
+
   return (
     <>
       {photoUri !== null && (
-        <PhotoAttachment uri={photoUri} onRemove={() => form.updateValues({ photoUri: null })} />
+        <PhotoAttachment uri={photoUri} onRemove={() => form.changeValues({ photoUri: null })} />
       )}
       {form.textErrorMessage ? (
         <ThemedText role="alert" aria-live="polite" variant="label" color="danger">
@@ -50,7 +56,7 @@ export default function MessageComposer({ threadId, onSend }: MessageComposerPro
           aria-label={t('support.message.label')}
           placeholder={t('support.message.label')}
           value={text}
-          onChangeText={value => form.updateValues({ text: value })}
+          onChangeText={value => form.changeValues({ text: value })}
           className="max-h-32 min-h-11 self-center web:[field-sizing:content]"
         />
         <IconButton
@@ -59,12 +65,12 @@ export default function MessageComposer({ threadId, onSend }: MessageComposerPro
           label={t('support.message.send')}
           disabled={form.isSubmitting || (text.trim() === '' && photoUri === null)}
           className="my-0.5"
-          onPress={form.submitForm}
+          onPress={() => form.submitForm(sendDraft)}
         />
       </View>
       {isPickingPhoto && (
         <PhotoSourceSheet
-          onPick={uri => form.updateValues({ photoUri: uri })}
+          onPick={uri => form.changeValues({ photoUri: uri })}
           onClose={() => setIsPickingPhoto(false)}
         />
       )}

@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { usePorts } from '../../contexts/PortsContext';
 import { cacheKeys } from '../../services/query/cacheKeys';
 import type { SupportThread } from '../../shared/contract/support';
@@ -12,10 +13,14 @@ export function useCreateThreadMutation(
 ): UseMutationResult<SupportThread, Error, MessageDraft> {
   const { apiClient } = usePorts();
   const queryClient = useQueryClient();
-  const [lastAttempt, setLastAttempt] = useStoredState<OutgoingMessage | null>(
+  const [storedAttempt, setStoredAttempt] = useStoredState<OutgoingMessage | null>(
     `supportThreadAttempt:${orderId}`,
     null,
   );
+  // A form that is reopened during its request still shows the draft after that request succeeds.
+  const [initialAttempt] = useState(storedAttempt);
+  const lastAttempt = storedAttempt ?? initialAttempt;
+
   return useMutation({
     mutationFn: (draft: MessageDraft) => {
       const message = createOutgoingMessage(draft);
@@ -24,12 +29,12 @@ export function useCreateThreadMutation(
       return deliverMessage({
         apiClient,
         message: isRetry ? lastAttempt : message,
-        saveMessage: setLastAttempt,
+        saveMessage: setStoredAttempt,
         sendRequest: (input, key) => apiClient.createSupportThread({ ...input, orderId }, key),
       });
     },
     onSuccess: thread => {
-      setLastAttempt(null);
+      setStoredAttempt(null);
       queryClient.setQueryData(cacheKeys.support.thread(thread.id), thread);
       void queryClient.invalidateQueries({ queryKey: cacheKeys.support.threads });
     },

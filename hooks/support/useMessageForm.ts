@@ -1,28 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { validateSupportMessage } from '../../shared/rules/support';
 import type { MessageDraft } from '../../utils/chatRows';
-import { type DraftForm, useDraftForm } from '../useDraftForm';
+import { type DraftForm, useDraftForm } from '../forms/useDraftForm';
 import { useErrorMessages } from '../useErrorMessages';
 
-const EMPTY_DRAFT: MessageDraft = { text: '', photoUri: null };
-
-interface MessageForm extends DraftForm<MessageDraft> {
+interface MessageForm extends DraftForm<MessageDraft, 'text'> {
   textErrorMessage: string | undefined;
 }
 
-export function useMessageForm(
-  storageKey: string,
-  onSubmit: (draft: MessageDraft) => Promise<void> | void,
-): MessageForm {
+export function useMessageForm(storageKey: string): MessageForm {
   const { t } = useTranslation();
   const { getFieldErrorMessage } = useErrorMessages();
-  const form = useDraftForm<MessageDraft>({
+  const form = useDraftForm<MessageDraft, 'text'>({
     storageKey,
-    initialValues: EMPTY_DRAFT,
-    validate: validateSupportMessage,
-    onSubmit,
+    baseValues: { text: '', photoUri: null },
+    fields: ['text'],
+    validateValues: validateSupportMessage,
+    keepsKeyboardOpen: true,
   });
-  const error = form.fieldErrors.text;
+  const error = form.getFieldError('text');
   return {
     ...form,
     textErrorMessage:

@@ -62,7 +62,7 @@ export default function SavingsCard({ stats }: { stats: UserStats }): ReactEleme
             {t('profile.savings.money')}
           </ThemedText>
           <ThemedText
-            variant="numberDisplay"
+            variant="statistic"
             color="featureAccent"
             numberOfLines={1}
             adjustsFontSizeToFit

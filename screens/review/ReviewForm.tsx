@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import Callout from '../../components/Callout';
 import FormField from '../../components/FormField';
@@ -8,13 +7,14 @@ import ScreenLayout from '../../components/ScreenLayout';
 import ScrollContent from '../../components/ScrollContent';
 import ThemedText from '../../components/ThemedText';
 import TopBar from '../../components/TopBar';
+import { useDraftForm } from '../../hooks/forms/useDraftForm';
 import { useSaveReviewMutation } from '../../hooks/reviews/useSaveReviewMutation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDraftForm } from '../../hooks/useDraftForm';
 import { useErrorMessages } from '../../hooks/useErrorMessages';
 import { useFormatter } from '../../i18n/useFormatter';
 import { showToast } from '../../services/toast';
 import type { Order } from '../../shared/contract/orders';
+import type { ReviewInput } from '../../shared/contract/reviews';
 import { REVIEW_EDIT_PERIOD_MS, REVIEW_TEXT_LENGTH } from '../../shared/rules/limits';
 import { getReviewEditDeadline, validateReview } from '../../shared/rules/review';
 import ReviewedOrderCard from './ReviewedOrderCard';
@@ -34,21 +34,18 @@ export default function ReviewForm({ order, nowMs }: ReviewFormProps): ReactElem
   const { review, utcOffsetMinutes } = order;
   const form = useDraftForm({
     storageKey: `reviewDraft:${order.id}`,
-    initialValues: { stars: review?.stars ?? 0, text: review?.text ?? '' },
-    validate: values => validateReview(values),
-    onSubmit: async values => {
-      await saveReview(values);
-      showToast('success', t(review ? 'review.updated' : 'review.posted'));
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
-    },
+    baseValues: { stars: review?.stars ?? 0, text: review?.text ?? '' },
+    fields: ['stars', 'text'],
+    validateValues: values => validateReview(values),
   });
 
-  function submitReview(): void {
-    // The keyboard can hide a validation error.
-    Keyboard.dismiss();
-    form.submitForm();
+  async function submitReview(input: ReviewInput): Promise<void> {
+    await saveReview(input);
+    form.deleteDraft();
+    showToast('success', t(review ? 'review.updated' : 'review.posted'));
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   return (
@@ -61,7 +58,7 @@ export default function ReviewForm({ order, nowMs }: ReviewFormProps): ReactElem
           <ActionButton
             label={t(review ? 'common.save' : 'review.submit')}
             isLoading={form.isSubmitting}
-            onPress={submitReview}
+            onPress={() => form.submitForm(submitReview)}
           />
         </>
       }
@@ -71,19 +68,19 @@ export default function ReviewForm({ order, nowMs }: ReviewFormProps): ReactElem
         <ReviewedOrderCard order={order}>
           <StarInput
             value={form.values.stars}
-            hasError={form.fieldErrors.stars !== undefined}
-            onChange={stars => form.updateValues({ stars })}
+            hasError={form.getFieldError('stars') !== undefined}
+            onChange={stars => form.changeValues({ stars })}
           />
         </ReviewedOrderCard>
         <FormField
           multiline
           label={t('review.textLabel')}
           placeholder={t('review.textPlaceholder')}
-          errorMessage={getFieldErrorMessage(form.fieldErrors.text)}
+          errorMessage={getFieldErrorMessage(form.getFieldError('text'))}
           characterLimit={REVIEW_TEXT_LENGTH.max}
           readOnly={form.isSubmitting}
           value={form.values.text}
-          onChangeText={text => form.updateValues({ text })}
+          onChangeText={text => form.changeValues({ text })}
         />
         <ThemedText variant="caption" color="muted">
           {review

@@ -15,6 +15,7 @@ import { useMessageForm } from '../../hooks/support/useMessageForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useErrorMessages } from '../../hooks/useErrorMessages';
 import { SUPPORT_MESSAGE_LENGTH } from '../../shared/rules/limits';
+import type { MessageDraft } from '../../utils/chatRows';
 
 interface NewSupportThreadScreenProps {
   route: { params?: { orderId?: string } };
@@ -29,13 +30,16 @@ export default function NewSupportThreadScreen({
   const { getErrorMessage } = useErrorMessages();
   const [isPickingPhoto, setIsPickingPhoto] = useState(false);
   const { mutateAsync: createThread } = useCreateThreadMutation(orderId);
-  const form = useMessageForm(`supportThreadDraft:${orderId}`, async draft => {
+  const form = useMessageForm(`supportThreadDraft:${orderId}`);
+  const { text, photoUri } = form.values;
+
+  async function startThread(draft: MessageDraft): Promise<void> {
     const thread = await createThread(draft);
+    form.deleteDraft();
     if (navigation.isFocused()) {
       navigation.replace('SupportChat', { threadId: thread.id });
     }
-  });
-  const { text, photoUri } = form.values;
+  }
 
   return (
     <ScreenLayout
@@ -47,7 +51,7 @@ export default function NewSupportThreadScreen({
           <ActionButton
             label={t('support.message.send')}
             isLoading={form.isSubmitting}
-            onPress={form.submitForm}
+            onPress={() => form.submitForm(startThread)}
           />
         </>
       }
@@ -64,7 +68,7 @@ export default function NewSupportThreadScreen({
           characterLimit={SUPPORT_MESSAGE_LENGTH.max}
           readOnly={form.isSubmitting}
           value={text}
-          onChangeText={value => form.updateValues({ text: value })}
+          onChangeText={value => form.changeValues({ text: value })}
         />
         {photoUri === null ? (
           <ActionButton
@@ -77,12 +81,12 @@ export default function NewSupportThreadScreen({
             onPress={() => setIsPickingPhoto(true)}
           />
         ) : (
-          <PhotoAttachment uri={photoUri} onRemove={() => form.updateValues({ photoUri: null })} />
+          <PhotoAttachment uri={photoUri} onRemove={() => form.changeValues({ photoUri: null })} />
         )}
       </ScrollContent>
       {isPickingPhoto && (
         <PhotoSourceSheet
-          onPick={uri => form.updateValues({ photoUri: uri })}
+          onPick={uri => form.changeValues({ photoUri: uri })}
           onClose={() => setIsPickingPhoto(false)}
         />
       )}

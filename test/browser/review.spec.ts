@@ -31,15 +31,30 @@ test('acceptance check 10: 4 stars update the average, and a second review is re
   });
 });
 
-test('typed text survives Back', async ({ page, api }) => {
-  const { buyer, staff, offer } = await arrangeOpenOffer(api);
-  const order = await api.createCollectedOrder(buyer, staff, offer);
-  const commentField = page.getByRole('textbox', { name: 'Comment' });
-  await openApp(page, buyer, `/orders/${order.id}/review`);
-  await commentField.fill('Өте дәмді 🥐');
+test.describe('from Order detail', () => {
+  const getRateButton = page => page.getByRole('button', { name: 'Rate', exact: true });
+  const getCommentField = page => page.getByRole('textbox', { name: 'Comment' });
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.goto(`/orders/${order.id}/review`);
+  test.beforeEach(async ({ page, api }) => {
+    const { buyer, staff, offer } = await arrangeOpenOffer(api);
+    const order = await api.createCollectedOrder(buyer, staff, offer);
+    await openApp(page, buyer, `/orders/${order.id}`);
+    await getRateButton(page).click();
+    await getCommentField(page).fill('Өте дәмді 🥐');
+  });
 
-  await expect(commentField).toHaveValue('Өте дәмді 🥐');
+  test('typed text survives Back', async ({ page }) => {
+    await page.getByRole('button', { name: 'Back' }).click();
+    await getRateButton(page).click();
+
+    await expect(getCommentField(page)).toHaveValue('Өте дәмді 🥐');
+  });
+
+  test('a posted review is shown on the order', async ({ page }) => {
+    await page.getByRole('radio', { name: '5 stars' }).click();
+    await page.getByRole('button', { name: 'Post review' }).click();
+
+    await expect(page.getByRole('button', { name: 'Edit review' })).toBeVisible();
+    await expect(page.getByText('Өте дәмді 🥐')).toBeVisible();
+  });
 });

@@ -29,8 +29,9 @@ test("a problem report with a photo gets an agent's answer in the open chat", as
 }) => {
   const { buyer, staff, offer } = await arrangeOpenOffer(api);
   const order = await api.createCollectedOrder(buyer, staff, offer);
-  await openApp(page, buyer, `/support/new?orderId=${order.id}`);
+  await openApp(page, buyer, `/orders/${order.id}`);
 
+  await page.getByRole('button', { name: 'Report a problem' }).click();
   await attachPhoto(page);
   await sendMessage(page, 'The box was crushed');
 
