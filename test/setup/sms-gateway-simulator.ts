@@ -95,7 +95,7 @@ export const SMS_GATEWAY_NAMES = Object.keys(PROTOCOLS) as SmsGatewayName[];
 
 export class SmsGatewaySimulator extends HttpSimulator {
   /** Accepted messages, oldest first. */
-  readonly messages: { phone: string; text: string }[] = [];
+  readonly messages: { phone?: string; text?: string }[] = [];
   expectedPassword = PASSWORD;
   private readonly protocol: (typeof PROTOCOLS)[SmsGatewayName];
 
