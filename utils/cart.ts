@@ -4,8 +4,7 @@ import type { OrderInput, OrderItem } from '../shared/contract/orders';
 import { MAX_ORDER_ITEM_COUNT } from '../shared/rules/limits';
 import { getMaxOrderQty, isOfferOrderable } from '../shared/rules/offer';
 import { intersectWindows } from '../shared/rules/pickup-window';
-import { calculateOrderTotals } from '../shared/rules/pricing';
-import type { PricedItem } from './orders';
+import { calculateOrderTotals, type OrderTotals } from '../shared/rules/pricing';
 
 export interface CartItem {
   /** Snapshot from the last fetch, so that the cart renders offline. */
@@ -74,18 +73,16 @@ export function isSameWindow(first: PickupWindow, second: PickupWindow): boolean
   return first.pickupStart === second.pickupStart && first.pickupEnd === second.pickupEnd;
 }
 
-export function toPricedItems(items: CartItem[]): PricedItem[] {
-  return items.map(({ offer, qty }) => ({
-    qty,
-    unitPriceKzt: offer.priceKzt,
-    originalPriceKzt: offer.originalPriceKzt,
-  }));
+export function calculateCartTotals(items: CartItem[]): OrderTotals {
+  return calculateOrderTotals(
+    items.map(({ offer, qty }) => ({ unitPriceKzt: offer.priceKzt, qty })),
+  );
 }
 
 export function toOrderInput(items: CartItem[]): OrderInput {
   return {
     items: items.map(({ offer, qty }) => ({ offerId: offer.id, qty })),
-    expectedTotalKzt: calculateOrderTotals(toPricedItems(items)).totalKzt,
+    expectedTotalKzt: calculateCartTotals(items).totalKzt,
   };
 }
 

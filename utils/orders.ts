@@ -1,4 +1,4 @@
-import type { Order, OrderBase, OrderItem, OrderStatus } from '../shared/contract/orders';
+import type { Order, OrderBase, OrderStatus } from '../shared/contract/orders';
 import { getCollectionDeadline, hasWindowEnded } from '../shared/rules/pickup-window';
 import { SECOND_MS } from '../shared/rules/time';
 
@@ -7,7 +7,6 @@ export const CLOCK_TOLERANCE_MS = 5 * SECOND_MS;
 
 export type OrderState = Pick<OrderBase, 'status' | 'refundPending'>;
 export type OrderDisplayStatus = OrderStatus | 'refund_pending';
-export type PricedItem = Pick<OrderItem, 'qty' | 'unitPriceKzt' | 'originalPriceKzt'>;
 
 /** A section name or an order. */
 export type OrderListRow = 'active' | 'history' | Order;
@@ -79,7 +78,7 @@ export function canRetryOrder(order: OrderBase, nowMs: number): boolean {
 }
 
 /** Matches the profile statistic, which does not subtract the service fee. */
-export function calculateSavings(items: PricedItem[]): number {
+export function calculateSavings({ items }: OrderBase): number {
   return items.reduce(
     (sum, item) => sum + (item.originalPriceKzt - item.unitPriceKzt) * item.qty,
     0,

@@ -7,21 +7,19 @@ import { useCheckoutAttempt } from '../../hooks/cart/useCheckoutAttempt';
 import { useStaffLocationQuery } from '../../hooks/staff/useStaffLocationQuery';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useNow } from '../../hooks/useNow';
 import type { CatalogOffer } from '../../shared/contract/catalog';
 import { MAX_QTY_PER_OFFER } from '../../shared/rules/limits';
-import { getMaxOrderQty, isOfferOrderable } from '../../shared/rules/offer';
+import { getMaxOrderQty } from '../../shared/rules/offer';
 import { type CartConflict, findCartConflict, getItemQty } from '../../utils/cart';
 import ActionButton from '../ActionButton';
 import QuantityStepper from '../QuantityStepper';
 import ReplaceCartDialog from './ReplaceCartDialog';
 import FooterHint from './FooterHint';
 
-/** The footer of an offer's screen. */
+/** The footer of the screen of an offer that is on sale. */
 export default function AddToCartBar({ offer }: { offer: CatalogOffer }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const nowMs = useNow();
   const isOffline = useIsOffline();
   const { items, addOffer, clearCart } = useCart();
   const { attempt } = useCheckoutAttempt();
@@ -72,10 +70,6 @@ export default function AddToCartBar({ offer }: { offer: CatalogOffer }): ReactE
   }
   if (attempt) {
     return renderCartLink(t('cart.add.checkoutUnfinished'));
-  }
-  if (!isOfferOrderable(offer, nowMs)) {
-    const label = t(offer.stockRemaining === 0 ? 'cart.add.soldOut' : 'cart.add.unavailable');
-    return <ActionButton label={label} variant="dark" disabled onPress={handleAddPress} />;
   }
   if (addableQty <= 0) {
     return renderCartLink(

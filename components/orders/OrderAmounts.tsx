@@ -1,11 +1,8 @@
-import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatMoney } from '../../i18n/formatter';
 import type { OrderTotals } from '../../shared/rules/pricing';
-import { calculateSavings, type PricedItem } from '../../utils/orders';
-import Badge from '../Badge';
 import ThemedText from '../ThemedText';
 
 interface AmountRowProps {
@@ -40,22 +37,11 @@ export function TotalRow({ totalKzt }: { totalKzt: number }): ReactElement {
   return <AmountRow isTotal label={t('orders.amounts.total')} amountKzt={totalKzt} />;
 }
 
-interface OrderAmountsProps {
-  items: PricedItem[];
-  totals: OrderTotals;
-}
-
-/** The savings, subtotal and fee. The caller places `TotalRow`, which the cart pins above Pay. */
-export default function OrderAmounts({ items, totals }: OrderAmountsProps): ReactElement {
+/** The subtotal and fee. The caller places `TotalRow`, which the cart pins above Pay. */
+export default function OrderAmounts({ totals }: { totals: OrderTotals }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="gap-1.5">
-      <Badge
-        tone="success"
-        icon={BadgePercent}
-        label={t('orders.amounts.savings', { amount: formatMoney(calculateSavings(items)) })}
-        className="mb-1 self-start"
-      />
       <AmountRow label={t('orders.amounts.subtotal')} amountKzt={totals.subtotalKzt} />
       <AmountRow label={t('orders.amounts.fee')} amountKzt={totals.feeKzt} />
     </View>

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 import Card from '../../components/Card';
 import OfflineBanner from '../../components/OfflineBanner';
 import OrderAmounts from '../../components/orders/OrderAmounts';
@@ -16,8 +16,7 @@ import { useOpenPayment } from '../../hooks/orders/useOpenPayment';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { showToast } from '../../services/toast';
 import type { Order } from '../../shared/contract/orders';
-import { calculateOrderTotals } from '../../shared/rules/pricing';
-import { getCartWindow, isSameWindow, toPricedItems } from '../../utils/cart';
+import { calculateCartTotals, getCartWindow, isSameWindow } from '../../utils/cart';
 import CartAlert from './CartAlert';
 import CartChangesDialog from './CartChangesDialog';
 import CartItemRow from './CartItemRow';
@@ -33,8 +32,7 @@ export default function CartScreen(): ReactElement {
   const { attempt } = useCheckoutAttempt();
   const openPayment = useOpenPayment();
   const window = getCartWindow(items);
-  const pricedItems = toPricedItems(items);
-  const totals = calculateOrderTotals(pricedItems);
+  const totals = calculateCartTotals(items);
 
   function showOrder(order: Order): void {
     navigation.navigate('OrderDetail', { orderId: order.id });
@@ -96,9 +94,9 @@ export default function CartScreen(): ReactElement {
             <CartItemRow key={item.offer.id} item={item} isReadOnly={attempt !== null} />
           ))}
         </Card>
-        <Card>
-          <OrderAmounts items={pricedItems} totals={totals} />
-        </Card>
+        <View className="-mb-6 mt-auto">
+          <OrderAmounts totals={totals} />
+        </View>
       </ScrollContent>
       {needsConfirmation && (
         <CartChangesDialog

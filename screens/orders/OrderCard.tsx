@@ -24,7 +24,7 @@ function NextStep({ order }: { order: Order }): ReactElement {
   const isPaid = order.status === 'paid';
   return (
     <View className="flex-row items-center gap-2 border-t border-divider pt-3">
-      <OrderCountdown order={order} className="flex-1" />
+      <OrderCountdown order={order} />
       <View className="min-h-9 shrink flex-row items-center gap-1.5 rounded-full bg-accent px-3">
         <Icon icon={isPaid ? QrCode : Wallet} size={16} color="inverse" />
         <ThemedText variant="label" color="inverse" className="shrink">

@@ -11,19 +11,27 @@ import { getOrderPhase } from '../../utils/orders';
 interface OrderCountdownProps {
   /** A reserved or paid order. */
   order: Order;
-  className?: string;
+  isRightAligned?: boolean;
 }
 
-export default function OrderCountdown({ order, className }: OrderCountdownProps): ReactElement {
+export default function OrderCountdown({
+  order,
+  isRightAligned = false,
+}: OrderCountdownProps): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNow(SECOND_MS);
   const { name, endMs } = getOrderPhase(order, nowMs);
+  const textClassName = isRightAligned ? 'text-right' : undefined;
   return (
-    <View accessible role="timer" className={className}>
-      <ThemedText variant="caption" color="muted">
+    <View accessible role="timer" className="flex-1">
+      <ThemedText variant="caption" color="muted" className={textClassName}>
         {t(`orders.countdown.${name}`)}
       </ThemedText>
-      {endMs !== null && <ThemedText variant="number">{formatCountdown(endMs - nowMs)}</ThemedText>}
+      {endMs !== null && (
+        <ThemedText variant="number" className={textClassName}>
+          {formatCountdown(endMs - nowMs)}
+        </ThemedText>
+      )}
     </View>
   );
 }

@@ -12,15 +12,21 @@ import { countBoxes } from '../../shared/rules/pricing';
 import { TONES } from '../../theme/tones';
 import { getDisplayStatus, hasRefund } from '../../utils/orders';
 
+function listCancellationDetails(t: TFunction, order: Order): string[] {
+  const reason = order.cancellationReason;
+  const details: string[] = reason ? [t('orders.outcome.reason', { reason })] : [];
+  if (order.paidAt === null) {
+    details.push(t(hasRefund(order) ? 'orders.outcome.latePayment' : 'orders.outcome.notCharged'));
+  }
+  return details;
+}
+
 function describeOutcome(t: TFunction, order: Order): { title: string; details: string[] } {
-  const { status, cancellationCause, cancellationReason: reason } = order;
+  const { status, cancellationCause } = order;
   if (cancellationCause) {
     return {
       title: t(`orders.cause.${cancellationCause}`),
-      details: [
-        ...(reason ? [t('orders.outcome.reason', { reason })] : []),
-        ...(hasRefund(order) ? [] : [t('orders.outcome.notCharged')]),
-      ],
+      details: listCancellationDetails(t, order),
     };
   }
   if (status === 'collected') {

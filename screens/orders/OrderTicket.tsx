@@ -42,7 +42,7 @@ export default function OrderTicket({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const nowMs = useNow();
-  const closedAt = order.refundedAt ?? order.cancelledAt ?? order.collectedAt;
+  const closedAt = hasRefund(order) ? null : (order.cancelledAt ?? order.collectedAt);
   return (
     <View>
       <View className="flex-row items-center gap-3 rounded-t-card bg-feature px-4 py-3.5">
@@ -61,7 +61,7 @@ export default function OrderTicket({ order }: { order: Order }): ReactElement {
       </View>
       <View className="flex-row items-center justify-between gap-2 border-x border-divider bg-surface px-4 pt-3">
         <OrderStatusBadge order={order} />
-        {isAwaitingBuyer(order) && <OrderCountdown order={order} className="shrink items-end" />}
+        {isAwaitingBuyer(order) && <OrderCountdown order={order} isRightAligned />}
         {closedAt ? (
           <ThemedText variant="caption" color="muted" className="shrink text-right">
             {formatter.formatDateTime(closedAt, order.utcOffsetMinutes, nowMs)}

@@ -1,12 +1,15 @@
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import OrderAmounts, { TotalRow } from '../../components/orders/OrderAmounts';
 import SectionTitle from '../../components/SectionTitle';
 import ThemedText from '../../components/ThemedText';
 import { formatMoney } from '../../i18n/formatter';
 import type { Order } from '../../shared/contract/orders';
+import { calculateSavings, isAwaitingBuyer } from '../../utils/orders';
 
 export default function ReceiptSection({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
@@ -23,8 +26,16 @@ export default function ReceiptSection({ order }: { order: Order }): ReactElemen
           </View>
         ))}
       </View>
-      <OrderAmounts items={order.items} totals={order} />
+      <OrderAmounts totals={order} />
       <TotalRow totalKzt={order.totalKzt} />
+      {(isAwaitingBuyer(order) || order.status === 'collected') && (
+        <Badge
+          tone="success"
+          icon={BadgePercent}
+          label={t('orders.amounts.savings', { amount: formatMoney(calculateSavings(order)) })}
+          className="self-start"
+        />
+      )}
     </Card>
   );
 }
