@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
 import App from './App';
 import { readConfig } from './config';
 import { createDevicePorts } from './services/adapters/createDevicePorts';
@@ -8,4 +9,4 @@ const { apiUrl, mapboxToken, sentryDsn } = readConfig();
 const crashReporter = createSentryCrashReporter(sentryDsn);
 const ports = createDevicePorts({ apiUrl, mapboxToken, crashReporter });
 
-registerRootComponent(() => <App ports={ports} />);
+registerRootComponent(() => createElement(App, { ports }));

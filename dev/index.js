@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
 import App from '../App';
 import { createDevicePorts } from '../services/adapters/createDevicePorts';
 import { consoleCrashReporter } from './app/consoleCrashReporter';
@@ -12,4 +13,4 @@ const devicePorts = createDevicePorts({
 });
 const ports = { ...devicePorts, ...createLocalPushPorts(devicePorts.notifications) };
 
-registerRootComponent(() => <App ports={ports} />);
+registerRootComponent(() => createElement(App, { ports }));
