@@ -7,7 +7,7 @@ import { SERVER_TIME_HEADER } from '../../../shared/contract/common.ts';
 import { sendErrorResponse } from '../common/error-response.filter.ts';
 import type { ServerConfig } from '../config/server-config.ts';
 import type { Clock } from '../ports/clock.ts';
-import { registerJsonBodyParser } from './json-body.ts';
+import { registerJsonBodyParser, rejectUnexpectedMultipart } from './json-body.ts';
 
 /** Long enough to receive a maximum-size photo over a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -33,6 +33,7 @@ export function createHttpAdapter(
   registerJsonBodyParser(fastify);
   void fastify.register(helmet);
   void fastify.register(multipart);
+  rejectUnexpectedMultipart(fastify);
   fastify.decorateRequest('userId');
   fastify.addHook('onSend', (_request, reply, _payload, done) => {
     // Routes opt in to caching; a cached response must not carry a stale server time.

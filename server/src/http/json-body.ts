@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { API_PATHS } from '../../../shared/contract/paths.ts';
 import { DomainError } from '../common/domain-error.ts';
 
 const MAX_JSON_BYTES = 32 * 1024;
@@ -19,6 +20,10 @@ function isAcceptedBody(body: unknown): boolean {
   return isObject && !exceedsDepth(body, MAX_JSON_DEPTH);
 }
 
+function isJsonRoute(routeUrl = ''): boolean {
+  return routeUrl.startsWith('/v1/') && routeUrl !== API_PATHS.photos;
+}
+
 /** Accepts JSON objects only. An empty body parses as `{}`, which action routes rely on. */
 export function registerJsonBodyParser(fastify: FastifyInstance): void {
   const parseJson = fastify.getDefaultJsonParser('error', 'error');
@@ -36,4 +41,15 @@ export function registerJsonBodyParser(fastify: FastifyInstance): void {
       });
     },
   );
+}
+
+/** The multipart plugin leaves `body` undefined, so a JSON route would silently ignore a form. */
+export function rejectUnexpectedMultipart(fastify: FastifyInstance): void {
+  fastify.addHook('preValidation', (request, _reply, done) => {
+    if (request.isMultipart() && isJsonRoute(request.routeOptions.url)) {
+      done(new DomainError('VALIDATION_FAILED', { fields: { request: { code: 'INVALID' } } }));
+    } else {
+      done();
+    }
+  });
 }
