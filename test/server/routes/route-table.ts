@@ -62,7 +62,7 @@ function buildPageRequest() {
 }
 
 function buildIdempotentRequest(body, id?) {
-  return { id, body, headers: buildIdempotencyHeader() };
+  return { ...(id && { id }), body, headers: buildIdempotencyHeader() };
 }
 
 async function createReservationRequest({ api, buyer, staff }) {
