@@ -16,6 +16,8 @@ export interface KaspiPayment {
   status: KaspiStatus;
   amountKzt: number;
   refundedKzt: number;
+  /** Includes the requests that were rejected for exceeding `amountKzt`. */
+  refundRequestCount: number;
 }
 
 interface KaspiReply {
@@ -98,6 +100,7 @@ export class KaspiProtocol {
       status: this.initialStatus,
       amountKzt: body.Amount,
       refundedKzt: 0,
+      refundRequestCount: 0,
     });
     return {
       StatusCode: 0,
@@ -146,6 +149,7 @@ export class KaspiProtocol {
     if (payment?.status !== 'Processed') {
       return { StatusCode: payment ? -99000011 : -99000001 };
     }
+    payment.refundRequestCount += 1;
     if (payment.refundedKzt + body.Amount > payment.amountKzt) {
       return { StatusCode: -99000005 };
     }
