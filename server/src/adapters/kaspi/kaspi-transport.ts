@@ -41,7 +41,7 @@ function loadSecureContext(config: KaspiConfig): SecureContext {
   }
 }
 
-async function readResponseText(response: IncomingMessage): Promise<string> {
+async function readResponse(response: IncomingMessage): Promise<KaspiResponse> {
   let text = '';
   for await (const chunk of response.setEncoding('utf8')) {
     text += chunk as string;
@@ -49,7 +49,7 @@ async function readResponseText(response: IncomingMessage): Promise<string> {
       throw new Error(`Response exceeds ${MAX_RESPONSE_LENGTH} characters`);
     }
   }
-  return text;
+  return { httpStatus: response.statusCode ?? 0, text };
 }
 
 /** Sends requests over mutual TLS. Errors omit the URL, which can contain the device token. */
@@ -69,33 +69,38 @@ export class KaspiTransport {
     this.singleUseAgent = new Agent({ secureContext, keepAlive: false });
   }
 
-  async sendRequest(kaspiRequest: KaspiRequest): Promise<KaspiResponse> {
-    const signal = AbortSignal.timeout(this.timeoutMs);
+  sendRequest(kaspiRequest: KaspiRequest): Promise<KaspiResponse> {
     const agent = kaspiRequest.isRetryable ? this.keepAliveAgent : this.singleUseAgent;
-    try {
-      const response = await this.openResponse(kaspiRequest, agent, signal);
-      return { httpStatus: response.statusCode ?? 0, text: await readResponseText(response) };
-    } catch (error) {
-      throw signal.aborted
-        ? new PaymentGatewayError('timeout', `Kaspi did not respond in ${this.timeoutMs} ms`)
+    const deadlineMs = performance.now() + this.timeoutMs;
+    return this.fetchResponse(kaspiRequest, agent, deadlineMs).catch((error: unknown) => {
+      throw error instanceof PaymentGatewayError
+        ? error
         : new PaymentGatewayError('unreachable', `Kaspi request failed: ${String(error)}`);
-    }
+    });
   }
 
   /** Kaspi is reported to drop reused connections, so such a failure is retried on a new one. */
-  private openResponse(
+  private fetchResponse(
     kaspiRequest: KaspiRequest,
     agent: Agent,
-    signal: AbortSignal,
-  ): Promise<IncomingMessage> {
+    deadlineMs: number,
+  ): Promise<KaspiResponse> {
     const { url, body } = kaspiRequest;
     const method = body === undefined ? 'GET' : 'POST';
     const headers = { 'Content-Type': 'application/json', 'X-Request-ID': randomUUID() };
     return new Promise((resolve, reject) => {
-      const clientRequest = request(url, { agent, method, headers, signal }, resolve);
+      const clientRequest = request(url, { agent, method, headers }, response => {
+        readResponse(response).then(resolve, reject);
+      });
+      // `AbortSignal.timeout` cannot be cancelled, so it would also fire for every finished request.
+      const timer = setTimeout(() => {
+        const message = `Kaspi did not respond in ${this.timeoutMs} ms`;
+        clientRequest.destroy(new PaymentGatewayError('timeout', message));
+      }, deadlineMs - performance.now());
+      clientRequest.on('close', () => clearTimeout(timer));
       clientRequest.on('error', (error: NodeJS.ErrnoException) => {
         if (clientRequest.reusedSocket && error.code === 'ECONNRESET') {
-          this.openResponse(kaspiRequest, this.singleUseAgent, signal).then(resolve, reject);
+          resolve(this.fetchResponse(kaspiRequest, this.singleUseAgent, deadlineMs));
         } else {
           reject(error);
         }
