@@ -1,5 +1,5 @@
 import type { ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import CatalogSearchBar from '../../components/catalog/CatalogSearchBar';
 import OfferCard from '../../components/offers/OfferCard';
@@ -22,6 +22,7 @@ export default function CatalogScreen(): ReactElement {
   const list = useOfferList({ ...catalogQuery, sort });
   const scrollProps = useOfferListScroll(list);
   const { favoriteIds, setFavorite } = useFavorites();
+  const [viewportHeight, setViewportHeight] = useState(0);
   const { query, offers } = list;
 
   const renderOffer = useCallback<ListRenderItem<CatalogOffer>>(
@@ -44,15 +45,26 @@ export default function CatalogScreen(): ReactElement {
         <CatalogSearchBar hasCategoryChips isLoading={query.isPlaceholderData} />
       </View>
       {offers && <OfflineBanner dataUpdatedAt={list.dataUpdatedAt} className="mx-5 my-1" />}
-      <PagedList
-        query={query}
-        data={offers}
-        renderItem={renderOffer}
-        onScrollBeginDrag={() => Keyboard.dismiss()}
-        ListHeaderComponent={<OfferListHeader list={list} />}
-        footer={<OfferListFooter list={list} catalogQuery={catalogQuery} />}
-        {...scrollProps}
-      />
+      <View
+        className="flex-1"
+        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+      >
+        <PagedList
+          query={query}
+          data={offers}
+          renderItem={renderOffer}
+          onScrollBeginDrag={() => Keyboard.dismiss()}
+          ListHeaderComponent={<OfferListHeader list={list} />}
+          footer={
+            <OfferListFooter
+              list={list}
+              catalogQuery={catalogQuery}
+              viewportHeight={viewportHeight}
+            />
+          }
+          {...scrollProps}
+        />
+      </View>
     </ScreenLayout>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import LocationRow from '../../components/locations/LocationRow';
 import QueryFallback from '../../components/QueryFallback';
 import SectionTitle from '../../components/SectionTitle';
@@ -11,21 +10,22 @@ import type { CatalogQuery } from '../../shared/contract/catalog';
 import EmptyCatalog from './EmptyCatalog';
 import OfferListSkeleton from './OfferListSkeleton';
 
-/** The share of the screen height in which an empty or error state is centered. */
-const STATUS_HEIGHT_RATIO = 0.58;
+/** The share of `viewportHeight` in which an empty or error state is centered. */
+const STATUS_HEIGHT_RATIO = 0.7;
 
 interface OfferListFooterProps {
   list: OfferList;
   catalogQuery: CatalogQuery;
+  viewportHeight: number;
 }
 
 /** The matching locations that have no offers, or the list's loading, error or empty state. */
 export default function OfferListFooter({
   list: { offers, query },
   catalogQuery,
+  viewportHeight,
 }: OfferListFooterProps): ReactElement | null {
   const { t } = useTranslation();
-  const screenHeight = useSafeAreaFrame().height;
   const { data: matchingLocations = [] } = useLocationSearchQuery(catalogQuery);
   const locations = matchingLocations.filter(location => location.liveOfferCount === 0);
 
@@ -43,7 +43,7 @@ export default function OfferListFooter({
     return null;
   }
   return (
-    <View style={{ minHeight: screenHeight * STATUS_HEIGHT_RATIO }}>
+    <View style={{ minHeight: viewportHeight * STATUS_HEIGHT_RATIO }}>
       {offers ? <EmptyCatalog /> : <QueryFallback query={query} skeleton={<OfferListSkeleton />} />}
     </View>
   );

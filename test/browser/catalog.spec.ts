@@ -106,6 +106,7 @@ test('each filter narrows the list until its chip is removed', async ({ page, ap
   await reviewer.post(`/v1/orders/${order.id}/review`, { stars: 5 });
   await grantPosition(page);
   await openCatalog(page, api);
+  await expectTitles(page, [NEAREST, EARLIEST, CHEAPEST]);
   await getButton(page, 'Add to favourites: Наубай').click();
 
   for (const [label, expectedTitle] of [
