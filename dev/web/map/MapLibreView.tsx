@@ -67,8 +67,6 @@ export default function MapLibreView({
     instance.on('click', event => reportPress(event));
     instance.on('render', () => instance.getContainer().setAttribute('aria-busy', 'true'));
     instance.on('idle', () => instance.getContainer().setAttribute('aria-busy', 'false'));
-    // `idle` fires only after a frame, and a drag without inertia ends without one.
-    instance.on('moveend', () => instance.triggerRepaint());
     setMap(instance);
     return () => instance.remove();
   }, []);

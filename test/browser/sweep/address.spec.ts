@@ -20,7 +20,7 @@ test('address search and pin picker', async ({ page, api }) => {
   await sweepScreen(page, 'address-results');
 
   await getButton(page, /Abay Ave/).click();
-  await dragMap(page, -60, 20);
+  await dragMap(page, 60, -10);
   await expect(getButton(page, /Use this address/)).toBeVisible();
   await sweepScreen(page, 'address-picker');
 
