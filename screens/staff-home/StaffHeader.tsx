@@ -10,12 +10,19 @@ import ThemedText from '../../components/ThemedText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { LocationDetail } from '../../shared/contract/locations';
 
+/** A longer name does not fit a 320-point screen in the display size. */
+const MAX_DISPLAY_NAME_LENGTH = 13;
+
 /** The name opens the buyers' page, which exists only while the location is active. */
 export default function StaffHeader({ location }: { location: LocationDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const name = (
-    <ThemedText role="heading" variant="display" numberOfLines={1}>
+    <ThemedText
+      role="heading"
+      variant={location.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+      numberOfLines={1}
+    >
       {location.name}
     </ThemedText>
   );
@@ -25,7 +32,7 @@ export default function StaffHeader({ location }: { location: LocationDetail }):
         <Pressable
           role="button"
           onPress={() => navigation.navigate('LocationDetail', { locationId: location.id })}
-          className="flex-1 active:opacity-60"
+          className="min-h-11 flex-1 active:opacity-60"
         >
           {name}
           <View className="flex-row items-center gap-2">

@@ -36,7 +36,7 @@ function OfferGroups({ offers, canPublish }: OfferGroupsProps): ReactElement {
 
   if (offers.length === 0) {
     return (
-      <View className="-m-5 grow">
+      <View pointerEvents="none" className="-m-5 grow">
         <StatusMessage
           icon={PackageOpen}
           title={t('staff.offers.empty.title')}

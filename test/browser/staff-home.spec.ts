@@ -23,7 +23,7 @@ async function openHomeWithOffer(page, api) {
 async function fillLocationForm(page) {
   await getTextbox(page, 'Name').fill('Тәтті нан');
   await page.getByRole('radio', { name: 'Bakery' }).click();
-  await chooseAddress(page, 'Абая 10', /Абая/);
+  await chooseAddress(page, 'Abay 10', /Abay Ave/);
 }
 
 test('a new staff account gets approved, publishes, repeats and cancels', async ({ page, api }) => {

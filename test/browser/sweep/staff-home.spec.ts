@@ -13,7 +13,7 @@ import {
 import { getButton } from '../support/staff-steps.ts';
 import { sweepScreen } from '../support/sweep-screen.ts';
 
-const LIST_REQUESTS = /staff\/(offers|summary)/;
+const LIST_REQUESTS = /staff\/offers/;
 
 demoTest('offers and orders', async ({ page, api }) => {
   await openApp(page, await signInAsTestLogin(api, TEST_STAFF), '/staff');
@@ -52,7 +52,7 @@ test('loading, error and empty lists', async ({ page, api }) => {
   await failRequests(page, LIST_REQUESTS);
   const resumeRequests = await suspendRequests(page, LIST_REQUESTS);
   await openApp(page, await api.createStaff(), '/staff');
-  await expect(getButton(page, 'New box')).toBeVisible();
+  await expect(page.getByRole('radiogroup')).toBeVisible();
   await sweepScreen(page, 'staff-home-loading');
 
   resumeRequests();
