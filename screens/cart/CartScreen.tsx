@@ -45,7 +45,7 @@ export default function CartScreen(): ReactElement {
   }
 
   const { placeOrder, isPending, error, clearError } = useCheckout(showOrder);
-  const needsConfirmation = error !== null && changes.length > 0;
+  const needsConfirmation = error !== null && changes.length > 0 && window !== null;
 
   useCartRefreshOnFocus();
   useFocusEffect(
