@@ -48,6 +48,7 @@ test('a 401 response signs out and deletes the session data', async () => {
   expect(await ports.tokenStorage.readToken()).toBeNull();
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
   expect(ports.notifications.clearNotifications).toHaveBeenCalled();
+  expect(ports.deleteCachedPhotos).toHaveBeenCalled();
 });
 
 test('an offline restart keeps the user signed in', async () => {

@@ -1,5 +1,4 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import type { SignInResponse } from '../shared/contract/accounts';
 import { EventEmitter } from '../utils/EventEmitter';
 import type { AppPorts } from './ports/AppPorts';
@@ -53,8 +52,7 @@ export class SessionManager {
       this.ports.tokenStorage.deleteToken(),
       deleteSessionData(),
       this.ports.notifications.clearNotifications(),
-      Image.clearMemoryCache(),
-      Image.clearDiskCache(),
+      this.ports.deleteCachedPhotos(),
     ]);
   }
 

@@ -3,6 +3,7 @@ import BootSplash from 'react-native-bootsplash';
 import type { AppPorts } from '../ports/AppPorts';
 import type { CrashReporter } from '../ports/CrashReporter';
 import CameraCodeScanner from './CameraCodeScanner';
+import { deleteCachedPhotos } from './deleteCachedPhotos';
 import { deviceGeolocation } from './deviceGeolocation';
 import { createHttpApiClient } from './http/createHttpApiClient';
 import { kaspiPaymentLauncher } from './kaspiPaymentLauncher';
@@ -33,6 +34,7 @@ export function createDevicePorts({
     crashReporter,
     MapView: createMapboxMapView(mapboxToken),
     CodeScanner: CameraCodeScanner,
+    deleteCachedPhotos,
     openSystemSettings: () => Linking.openSettings(),
     hideSplashScreen: () => BootSplash.hide({ fade: true }),
   };
