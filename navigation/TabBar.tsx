@@ -6,6 +6,7 @@ import {
 import { type ReactElement, useContext, useState } from 'react';
 import { type LayoutRectangle, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import CountBadge from '../components/CountBadge';
 import ThemedText from '../components/ThemedText';
 import { ELEVATION } from '../theme/elevation';
@@ -22,6 +23,24 @@ function SelectionIndicator({ layout: { x, width } }: { layout: LayoutRectangle 
     <Animated.View style={[{ position: 'absolute', top: 0, bottom: 0, left: 0 }, animatedStyle]}>
       <View className="flex-1 rounded-3xl bg-accent" />
     </Animated.View>
+  );
+}
+
+/** Fades the content that scrolls behind the bar, so that no cut-off text shows below it. */
+function BackgroundFade(): ReactElement {
+  const { background } = usePalette();
+  return (
+    <View aria-hidden pointerEvents="none" className="absolute inset-0">
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="tabBarFade" x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={background} stopOpacity={0} />
+            <Stop offset={0.75} stopColor={background} stopOpacity={1} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#tabBarFade)" />
+      </Svg>
+    </View>
   );
 }
 
@@ -91,6 +110,7 @@ export default function TabBar({
       className="absolute inset-x-0 bottom-0 items-center px-2"
       style={{ paddingBottom: Math.max(insets.bottom, 10) }}
     >
+      <BackgroundFade />
       <View className="w-full max-w-[358px] rounded-[28px] bg-surface p-1" style={ELEVATION.high}>
         <View role="tablist" className="flex-row">
           {selectedLayout && <SelectionIndicator layout={selectedLayout} />}
