@@ -4,6 +4,7 @@ import { usePorts } from '../../contexts/PortsContext';
 import { cacheKeys } from '../../services/query/cacheKeys';
 import { buildOfflineOptions } from '../../services/query/offlineCache';
 import type { LocationListItem } from '../../shared/contract/locations';
+import { MAX_FAVORITE_COUNT } from '../../shared/rules/limits';
 import { MINUTE_MS } from '../../shared/rules/time';
 
 /** Pass a short `staleTime` where `liveOfferCount` is shown. */
@@ -12,7 +13,7 @@ export function useFavoritesQuery(staleTime = 10 * MINUTE_MS): UseQueryResult<Lo
   return useQuery({
     queryKey: cacheKeys.favorites,
     // The server returns every favorite in one page.
-    queryFn: async () => (await apiClient.listFavorites({})).items,
+    queryFn: async () => (await apiClient.listFavorites({ limit: MAX_FAVORITE_COUNT })).items,
     staleTime,
     subscribed: useIsFocused(),
     ...buildOfflineOptions('favorites'),

@@ -9,7 +9,7 @@ import {
   loseNextOrderResponse,
   payForCart,
   test,
-} from './order-steps.ts';
+} from './support/order-steps.ts';
 
 async function listOrders(buyer) {
   return (await buyer.get('/v1/orders')).items;

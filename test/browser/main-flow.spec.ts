@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { generatePhone, toAlmatyTime } from '../setup/api-driver.ts';
-import { payForCart } from './order-steps.ts';
+import { payForCart } from './support/order-steps.ts';
 import { getOfferCards } from './support/catalog-steps.ts';
 import { openApp, test } from './support/fixtures.ts';
 import { signInBySms } from './support/sign-in-steps.ts';

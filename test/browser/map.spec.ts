@@ -10,7 +10,7 @@ import {
   getPin,
   getPinCard,
   waitForMap,
-} from './map-steps.ts';
+} from './support/map-steps.ts';
 import { blockApi, openApp, test } from './support/fixtures.ts';
 
 const BAKERY = { name: 'Тәтті нан', lat: 43.2425, lon: 76.9496 };

@@ -7,7 +7,7 @@ import {
   getVisibleText,
   payForCart,
   test,
-} from './order-steps.ts';
+} from './support/order-steps.ts';
 import { blockApi, openApp } from './support/fixtures.ts';
 
 test('acceptance check 11: offline, the cached code is two taps away and ordering is disabled', async ({

@@ -1,5 +1,11 @@
 import { expect } from '@playwright/test';
-import { denyPosition, disableWebGl, dragMap, getButton, waitForMap } from '../map-steps.ts';
+import {
+  denyPosition,
+  disableWebGl,
+  dragMap,
+  getButton,
+  waitForMap,
+} from '../support/map-steps.ts';
 import { openApp, test } from '../support/fixtures.ts';
 import { sweepScreen } from '../support/sweep-screen.ts';
 

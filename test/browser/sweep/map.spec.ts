@@ -6,7 +6,7 @@ import {
   getButton,
   getPin,
   waitForMap,
-} from '../map-steps.ts';
+} from '../support/map-steps.ts';
 import {
   blockApi,
   demoTest,

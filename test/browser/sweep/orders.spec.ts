@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { TEST_BUYER } from '../../../dev/test-logins.ts';
 import { toAlmatyTime } from '../../setup/api-driver.ts';
-import { getButton, getVisibleText, ORDERS_URL, test } from '../order-steps.ts';
+import { getButton, getVisibleText, ORDERS_URL, test } from '../support/order-steps.ts';
 import {
   blockApi,
   demoTest,

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
-import { openApp, test as baseTest } from './support/fixtures.ts';
+import { openApp, test as baseTest } from './fixtures.ts';
 
 /** `offer` has 3 boxes at 1500 KZT for 19:00-20:00. */
 export const test = baseTest.extend({
