@@ -134,6 +134,16 @@ describe('after a lost response', () => {
     expect(getButton('Pay with Kaspi')).toBeEnabled();
   });
 
+  test("the buyer's own reservation does not make the offer look sold out", async () => {
+    ports.apiClient.getOffer.mockResolvedValue(
+      buildOffer({ status: 'sold_out', stockRemaining: 0 }),
+    );
+
+    await restartApp('/offers/offer-1');
+
+    expect(screen.getByText('Finish the order in your cart first.')).toBeOnTheScreen();
+  });
+
   test('the cart stays read-only while its reservation exists', async () => {
     const items = [{ ...buildOrder().items[0], qty: 2 }];
     const order = buildOrder({ status: 'reserved', paidAt: null, items, totalKzt: 3150 });

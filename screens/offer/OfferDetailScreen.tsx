@@ -13,6 +13,7 @@ import ScreenLayout from '../../components/ScreenLayout';
 import ScrollContent from '../../components/ScrollContent';
 import StatusMessage from '../../components/StatusMessage';
 import TopBar from '../../components/TopBar';
+import { useCheckoutAttempt } from '../../hooks/cart/useCheckoutAttempt';
 import { useOfferQuery } from '../../hooks/catalog/useOfferQuery';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
@@ -62,18 +63,23 @@ function OfferDetail({ offer, isRemoved, dataUpdatedAt }: OfferDetailProps): Rea
   const nowMs = useNow();
   const [isScrolled, setIsScrolled] = useState(false);
   const isAvailable = !isRemoved && isOfferOrderable(offer, nowMs);
-  const footer = isAvailable ? (
-    <AddToCartBar offer={offer} />
-  ) : (
-    <>
-      <Callout
-        tone="danger"
-        icon={PackageX}
-        title={t(`offer.unavailable.${getUnavailableReason(offer, nowMs)}`)}
-      />
-      <OtherOffersButton />
-    </>
+  // After a lost order response, the buyer's own reservation can hold the remaining stock.
+  const isInCheckout = useCheckoutAttempt().attempt?.input.items.some(
+    item => item.offerId === offer.id,
   );
+  const footer =
+    isAvailable || isInCheckout ? (
+      <AddToCartBar offer={offer} />
+    ) : (
+      <>
+        <Callout
+          tone="danger"
+          icon={PackageX}
+          title={t(`offer.unavailable.${getUnavailableReason(offer, nowMs)}`)}
+        />
+        <OtherOffersButton />
+      </>
+    );
 
   return (
     <ScreenLayout footer={footer}>
