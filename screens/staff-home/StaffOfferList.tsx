@@ -81,7 +81,7 @@ export default function StaffOfferList({
       {locationStatus !== 'active' && <LocationStatusCallout status={locationStatus} />}
       {query.data ? (
         <>
-          {locationStatus !== 'pending' && <DaySummaryCard />}{' '}
+          {locationStatus !== 'pending' && <DaySummaryCard />}
           <SectionTitle
             title={t('staff.offers.title')}
             className="mt-1"
