@@ -7,7 +7,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
-const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}', '**/*.spec.ts'];
+const TEST_FILES = ['test/**', 'bench/app/**', '**/*.test.{ts,tsx}', '**/*.spec.ts'];
 
 /** A layer can import only the layers listed before it. */
 const APP_LAYERS = [

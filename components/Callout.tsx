@@ -4,6 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { type Tone, TONES } from '../theme/tones';
 import Icon from './Icon';
 import ThemedText from './ThemedText';
@@ -28,6 +29,7 @@ export default function Callout({
   className,
 }: CalloutProps): ReactElement {
   const { color, backgroundClassName } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? (message ?? title) : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

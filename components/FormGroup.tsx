@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import ThemedText from './ThemedText';
 
 export interface FormGroupProps {
@@ -23,6 +24,7 @@ export default function FormGroup({
   labelTrailing,
   className,
 }: FormGroupProps): ReactElement {
+  useAnnouncement(errorMessage);
   return (
     <View className={clsx('gap-1.5', className)}>
       <View className="flex-row items-end justify-between gap-2">
@@ -33,7 +35,7 @@ export default function FormGroup({
       </View>
       {children}
       {errorMessage ? (
-        <ThemedText role="alert" aria-live="polite" variant="label" color="danger">
+        <ThemedText role="alert" variant="label" color="danger">
           {errorMessage}
         </ThemedText>
       ) : null}

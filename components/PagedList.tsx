@@ -24,9 +24,13 @@ export default function PagedList<Item>({
   const bottomInset = useBottomInset();
   const refreshProps = usePullToRefresh(query.refetch);
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    // `fetchNextPage` would cancel a running refetch and leave the loaded pages outdated.
+    const { hasNextPage } = query.isRefetching
+      ? await query.refetch({ cancelRefetch: false })
+      : query;
+    if (hasNextPage) {
+      await query.fetchNextPage({ cancelRefetch: false });
     }
   }
 
@@ -35,7 +39,7 @@ export default function PagedList<Item>({
       keyboardShouldPersistTaps="handled"
       // The default keeps the old first row in view, which hides rows inserted above it.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={loadNextPage}
+      onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={2}
       ListFooterComponent={
         <View style={{ paddingBottom: bottomInset }}>
@@ -43,7 +47,11 @@ export default function PagedList<Item>({
           <View className="min-h-10 items-center justify-center">
             {query.isFetchingNextPage && <Spinner />}
             {query.isFetchNextPageError && !query.isFetching && (
-              <ActionButton label={t('common.retry')} variant="text" onPress={loadNextPage} />
+              <ActionButton
+                label={t('common.retry')}
+                variant="text"
+                onPress={() => void loadNextPage()}
+              />
             )}
           </View>
         </View>

@@ -30,7 +30,7 @@ export default function ScreenLayout({
         <View className="flex-1">{children}</View>
         {footer ? (
           <View
-            className="gap-2 bg-background px-5 pt-3"
+            className="gap-2 border-t border-divider bg-background px-5 pt-3"
             style={{ paddingBottom: bottomInset + 12 }}
           >
             {footer}

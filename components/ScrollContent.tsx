@@ -25,6 +25,7 @@ export default function ScrollContent({
     <ScrollView
       ref={scrollRef}
       onLayout={onLayout}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, paddingBottom: hasFooter ? 0 : bottomInset }}
       {...scrollProps}

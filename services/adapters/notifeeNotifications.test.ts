@@ -135,6 +135,16 @@ test('reports the tap that launched the app on Android', async () => {
   expect(path).toBe(NOTIFICATION.path);
 });
 
+test('does not report the launch tap again to a later session', () => {
+  const { service, native } = loadAdapter();
+  const unsubscribe = service.onNotificationPress(jest.fn());
+  unsubscribe();
+
+  service.onNotificationPress(jest.fn());
+
+  expect(native.getInitialNotification).toHaveBeenCalledTimes(1);
+});
+
 test.each(['app.notifee.notification-event', 'app.notifee.notification-event-background'])(
   'a press in %s before any subscription reaches only the first listener',
   eventName => {

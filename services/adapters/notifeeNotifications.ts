@@ -82,6 +82,8 @@ async function replaceTriggers(notifications: ScheduledNotification[]): Promise<
 export function createNotifeeNotifications(): NotificationService {
   let pressListener: ((path: string) => void) | undefined;
   let undeliveredPath: string | undefined;
+  // Android returns the launch notification on every call, also after a new sign-in.
+  let isFirstSubscription = true;
   let lastScheduleUpdate = Promise.resolve();
 
   function deliverPress(notification: Notification | undefined): void {
@@ -134,10 +136,11 @@ export function createNotifeeNotifications(): NotificationService {
       if (undeliveredPath !== undefined) {
         listener(undeliveredPath);
         undeliveredPath = undefined;
-      } else if (Platform.OS === 'android') {
+      } else if (Platform.OS === 'android' && isFirstSubscription) {
         // iOS reports the tap that launched the app as an event.
         void notifee.getInitialNotification().then(initial => deliverPress(initial?.notification));
       }
+      isFirstSubscription = false;
       return () => {
         pressListener = undefined;
       };

@@ -1,4 +1,4 @@
-import type { Coordinates, PageQuery, ZonedPickupWindow } from './common.ts';
+import type { Coordinates, IsoDateTime, PageQuery, ZonedPickupWindow } from './common.ts';
 import type { LocationCategory, LocationSummary } from './locations.ts';
 import type { ContentsCategory, Diet, Offer } from './offers.ts';
 
@@ -56,4 +56,6 @@ export interface MapPin extends LocationSummary, ZonedPickupWindow {
   offerCount: number;
   stockRemaining: number;
   minPriceKzt: number;
+  /** End of the window that closes last. */
+  lastPickupEnd: IsoDateTime;
 }

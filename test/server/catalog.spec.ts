@@ -134,6 +134,7 @@ test('a map pin aggregates the offers of its location', async ({ api, staff, buy
       stockRemaining: 7,
       minPriceKzt: 900,
       ...earliestWindow,
+      lastPickupEnd: toAlmatyTime('20:00'),
     },
   ]);
 });

@@ -7,6 +7,7 @@ export function buildPin(overrides: Partial<MapPin> = {}) {
     ...buildLocation(),
     pickupStart,
     pickupEnd,
+    lastPickupEnd: pickupEnd,
     offerCount: 1,
     stockRemaining: 3,
     minPriceKzt: 1500,

@@ -25,11 +25,16 @@ export type CatalogOfferRow = OfferRow & Omit<LocationSummary, 'id'>;
 export const MAP_PIN_COLUMNS = `location.id, ${LOCATION_COLUMNS},
   count(*)::integer AS "offerCount", sum(offer.stock_remaining)::integer AS "stockRemaining",
   min(offer.price_kzt) AS "minPriceKzt", min(offer.pickup_start) AS "pickupStart",
-  (min(ARRAY[offer.pickup_start, offer.pickup_end]))[2] AS "pickupEnd"`;
+  (min(ARRAY[offer.pickup_start, offer.pickup_end]))[2] AS "pickupEnd",
+  max(offer.pickup_end) AS "lastPickupEnd"`;
 
-export interface MapPinRow extends Omit<MapPin, 'pickupStart' | 'pickupEnd' | 'utcOffsetMinutes'> {
+export interface MapPinRow extends Omit<
+  MapPin,
+  'pickupStart' | 'pickupEnd' | 'lastPickupEnd' | 'utcOffsetMinutes'
+> {
   pickupStart: Date;
   pickupEnd: Date;
+  lastPickupEnd: Date;
 }
 
 function getDistanceKm({ lat, lon }: Partial<Coordinates>, location: Coordinates): number | null {
@@ -57,6 +62,7 @@ export function toMapPin(row: MapPinRow, utcOffsetMinutes: number): MapPin {
     ...row,
     pickupStart: row.pickupStart.toISOString(),
     pickupEnd: row.pickupEnd.toISOString(),
+    lastPickupEnd: row.lastPickupEnd.toISOString(),
     utcOffsetMinutes,
   };
 }
