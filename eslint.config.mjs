@@ -102,6 +102,14 @@ export default defineConfig(
           'should-validate-template': true,
         },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="ThemedText"] > JSXExpressionContainer > Literal',
+          message: 'React Native cannot render a string outside a text component.',
+        },
+      ],
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {

@@ -122,7 +122,7 @@ test('paging by distance covers any number of locations at one point', async ({
 
 test('a map pin aggregates the offers of its location', async ({ api, staff, buyer }) => {
   const earliestWindow = { pickupStart: toAlmatyTime('18:00'), pickupEnd: toAlmatyTime('22:00') };
-  await api.publishOffer(staff, { priceKzt: 900, stockTotal: 2 });
+  await api.publishOffer(staff, { priceKzt: 900, stockTotal: 2, pickupEnd: toAlmatyTime('23:00') });
   await api.publishOffer(staff, { priceKzt: 1200, stockTotal: 5, ...earliestWindow });
 
   const { items } = await buyer.get(buildCatalogUrl('/v1/map/pins'));
@@ -134,7 +134,7 @@ test('a map pin aggregates the offers of its location', async ({ api, staff, buy
       stockRemaining: 7,
       minPriceKzt: 900,
       ...earliestWindow,
-      lastPickupEnd: toAlmatyTime('20:00'),
+      lastPickupEnd: toAlmatyTime('23:00'),
     },
   ]);
 });

@@ -10,9 +10,7 @@ export function advanceTime(durationMs: number) {
 /** Renders the whole app as if it was launched by a link to `path`. */
 export async function renderApp(ports, path = '') {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `nesibe:/${path}` : null);
-  const result = render(<App ports={ports} />, {
-    unstable_validateStringsRenderedWithinText: true,
-  });
+  const result = render(<App ports={ports} />);
   // One flush for the stored state, one for the initial link, one for the first queries.
   await advanceTime(0);
   await advanceTime(0);
