@@ -91,7 +91,7 @@ test('refuses a pin far outside the city', async () => {
 test("the user's position fills an empty address", async () => {
   await editAddress({ address: '' });
 
-  await pressButton('Use my position');
+  await pressButton('Use my location');
   await advanceTime(10);
   await pressButton('Confirm pin');
 
@@ -102,7 +102,7 @@ test('explains a position outside the city', async () => {
   const { geolocation } = await editAddress();
   geolocation.getCurrentPosition.mockResolvedValue({ lat: 51.14, lon: 71.43 });
 
-  await pressButton('Use my position');
+  await pressButton('Use my location');
 
   expect(screen.getByText(/You are too far from the chosen city/)).toBeOnTheScreen();
 });

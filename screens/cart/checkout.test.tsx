@@ -176,7 +176,7 @@ test('opening the cart reports a changed price', async () => {
 test.each([
   ['12:00', 'Free cancellation until 17:00 today'],
   ['17:01', 'This order cannot be cancelled once paid.'],
-  ['19:40', 'Pickup closes in 20 min'],
+  ['19:40', 'Pickup ends in 20 min'],
 ])('at %s the cart says "%s"', async (time, expected) => {
   jest.setSystemTime(new Date(toAlmatyTime(time)));
 

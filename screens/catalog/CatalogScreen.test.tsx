@@ -78,7 +78,7 @@ test('marks the last box of an offer that closes soon', async () => {
   await renderCatalog();
 
   expect(screen.getByText('Last box')).toBeOnTheScreen();
-  expect(screen.getByText('Closes in 20 min')).toBeOnTheScreen();
+  expect(screen.getByText('Ends in 20 min')).toBeOnTheScreen();
 });
 
 test('updates the remaining count at an interval', async () => {

@@ -88,7 +88,7 @@ describe('scanning', () => {
     for (let frameIndex = 0; frameIndex < 5; frameIndex += 1) {
       await sendFrame(ports, '012345');
     }
-    await pressButton('Next customer');
+    await pressButton('Next buyer');
     await sendFrame(ports, '012345');
 
     expect(listCheckedCodes(ports)).toEqual(['012345']);
@@ -96,7 +96,7 @@ describe('scanning', () => {
 
   test('checks a code again after it has left the view', async () => {
     await sendFrame(ports, '012345');
-    await pressButton('Next customer');
+    await pressButton('Next buyer');
     await advanceTime(3000);
 
     await sendFrame(ports, '012345');
@@ -108,7 +108,7 @@ describe('scanning', () => {
     await sendFrame(ports, '111111', '222222');
     expect(listCheckedCodes(ports)).toEqual(['111111']);
 
-    await pressButton('Next customer');
+    await pressButton('Next buyer');
     await sendFrame(ports, '111111', '222222');
     expect(listCheckedCodes(ports)).toEqual(['111111', '222222']);
   });

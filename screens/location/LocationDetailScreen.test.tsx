@@ -32,7 +32,7 @@ test('warns that the walk is longer than the rest of the pickup window', async (
 
   await renderLocation(ports);
 
-  expect(screen.getByText('Estimated 27 min on foot')).toBeOnTheScreen();
+  expect(screen.getByText('About 27 min on foot')).toBeOnTheScreen();
   expect(
     screen.getByText('You would not make it on foot. Pickup ends at 12:15.'),
   ).toBeOnTheScreen();

@@ -96,25 +96,25 @@ test('shows a linked location that has no pin', async () => {
 
 test('moves to the position once the permission is granted', async () => {
   await renderMap();
-  await pressButton('My position');
+  await pressButton('My location');
 
   await pressButton('Use my location');
 
   expect(getTargetCamera().center.lon).toBeCloseTo(76.93, 5);
 });
 
-test('"My position" follows a user who has moved since startup', async () => {
+test('"My location" follows a user who has moved since startup', async () => {
   const { geolocation } = await renderMap({ permission: 'granted' });
   geolocation.getCurrentPosition.mockResolvedValue({ lat: 43.25, lon: 76.9 });
 
-  await pressButton('My position');
+  await pressButton('My location');
 
   expect(getTargetCamera().center.lon).toBeCloseTo(76.9, 5);
 });
 
 test('offers Settings after a permanent denial', async () => {
   const { openSystemSettings } = await renderMap({ permission: 'blocked' });
-  await pressButton('My position');
+  await pressButton('My location');
 
   await pressButton('Open Settings');
 

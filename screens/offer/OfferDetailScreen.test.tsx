@@ -39,7 +39,7 @@ test('shows what a buyer should read before ordering', async () => {
     'Contents may vary',
     'Halal',
     'Орехи',
-    'As stated by the seller.',
+    'As stated by the place.',
     'Возьмите свой пакет',
     'Today, 19:00–20:00',
     '3 left',
@@ -51,7 +51,7 @@ test('shows what a buyer should read before ordering', async () => {
 test('warns when the seller lists no allergens', async () => {
   await renderOffer();
 
-  expect(screen.getByText(/^The seller has not listed allergens/)).toBeOnTheScreen();
+  expect(screen.getByText(/^This place has not listed allergens/)).toBeOnTheScreen();
 });
 
 test.each([

@@ -15,7 +15,7 @@ async function submitPhone(ports, phone = '8 (707) 123-45-67') {
 }
 
 async function enterCode(code) {
-  fireEvent.changeText(screen.getByLabelText('Verification code'), code);
+  fireEvent.changeText(screen.getByLabelText('Sign-in code'), code);
   await advanceTime(10);
 }
 
@@ -73,7 +73,7 @@ test('still accepts the previous code when a new one is rate limited', async () 
   await submitPhone(ports);
 
   expect(screen.getByText('Too many attempts. Try again in 40 s.')).toBeVisible();
-  expect(screen.getByLabelText('Verification code')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Sign-in code')).toBeOnTheScreen();
 });
 
 test('keeps the code for a retry after a timeout', async () => {

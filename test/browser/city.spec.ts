@@ -62,7 +62,7 @@ test('a deactivated city leads to the city list', async ({ page, api }) => {
   await api.backoffice.patch('/v1/backoffice/cities/almaty', { active: false });
   await page.reload();
 
-  await expect(page.getByText('This city is paused')).toBeVisible();
+  await expect(page.getByText('City unavailable')).toBeVisible();
   await getButton(page, /^Change city/).click();
   await expect(page.getByRole('radio')).toHaveCount(19);
 });

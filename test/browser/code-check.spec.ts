@@ -44,7 +44,7 @@ test('acceptance check 9: a code one hour before the window is "Too early"', asy
 test('a second check of a code shows when it was collected', async ({ page, api }) => {
   const { order } = await openCodeCheck(page, api);
   await typePickupCode(page, order.pickupCode);
-  await getButton(page, 'Next customer').click();
+  await getButton(page, 'Next buyer').click();
 
   await typePickupCode(page, order.pickupCode);
 
@@ -80,7 +80,7 @@ test('the scanner stays open for the next customer', async ({ page, api }) => {
   const secondOrder = await api.createPaidOrder(buyer, offer, 2);
   await getButton(page, 'Scan QR code').click();
   await showQrCode(page, order.pickupCode);
-  await getButton(page, 'Next customer').click();
+  await getButton(page, 'Next buyer').click();
 
   await showQrCode(page, secondOrder.pickupCode);
 

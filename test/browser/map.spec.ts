@@ -56,7 +56,7 @@ test.describe('with the position allowed', () => {
     await expect(getPinCard(page, BAKERY.name)).toContainText(/690\sm/);
     await getPinCard(page, BAKERY.name).click();
 
-    await expect(page.getByText('Estimated 12 min on foot')).toBeVisible();
+    await expect(page.getByText('About 12 min on foot')).toBeVisible();
     await expect(page.getByText('Pickup ends at 20:00, so leave by 19:38')).toBeVisible();
     await addOfferToCart(page);
   });
@@ -85,7 +85,7 @@ test.describe('far outside the chosen city', () => {
     await getPin(page, REMOTE_STORE.name).click();
 
     await expect(getPinCard(page, REMOTE_STORE.name)).not.toContainText(DISTANCE);
-    await getButton(page, 'My position').click();
+    await getButton(page, 'My location').click();
     await expect(page.getByRole('heading', { name: 'You are far from this city' })).toBeVisible();
   });
 });

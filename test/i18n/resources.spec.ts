@@ -21,9 +21,15 @@ const PLURAL_SUFFIX = /_(zero|one|few|many|other)$/;
 const PLACEHOLDER = /\{\{\w+\}\}/g;
 /** Brand names and abbreviations that stay in Latin script in every language. */
 const LATIN_TERMS =
-  /Nesibe|Kaspi(\.kz)?|SMS|QR|IP|JPEG|PNG|WebP|2GIS|Google|Apple|Maps|Mapbox|Sentry|OpenStreetMap|GeoNames|DB-IP|Vollkorn|Onest|ODbL|CC.BY|SIL|OFL|Open Font License/g;
+  /Nesibe|Kaspi(\.kz)?|SMS|QR|IP|JPEG|PNG|WebP|2GIS|Yandex|Google|Apple|Maps|Mapbox|Sentry|OpenStreetMap|GeoNames|DB-IP|Vollkorn|Onest|ODbL|CC.BY|SIL|OFL|Open Font License/g;
 /** Characters that the formatter adds to the resource texts. */
 const FORMATTER_CHARACTERS = '0123456789₸−–%+\u00A0';
+/** Synonyms of the glossary terms in docs/languages.md. */
+const DISALLOWED_TERMS = {
+  en: /\b(seller|customer|(my|your) position|verification code|favorite)/i,
+  ru: /продав(ец|ц)|клиент|геопозици|местоположени|самовывоз|код подтверждения/i,
+  kk: /сатушы|клиент|геопозиция|параметрлер|сервистік алым|растау коды/i,
+};
 
 function getBaseKey(key: string) {
   return key.replace(PLURAL_SUFFIX, '');
@@ -98,7 +104,9 @@ describe.each(LANGUAGES)('%s resources', language => {
   test('have the same placeholders as English', () => {
     const mismatches = [...translations].filter(([key, text]) => {
       const englishText = english.get(key) ?? english.get(`${getBaseKey(key)}_other`) ?? '';
-      return listPlaceholders(text) !== listPlaceholders(englishText);
+      // A zero form may express the count in words.
+      const impliedCount = key.endsWith('_zero') ? '{{count}}' : '';
+      return listPlaceholders(text + impliedCount) !== listPlaceholders(englishText + impliedCount);
     });
 
     expect(mismatches).toEqual([]);
@@ -112,6 +120,10 @@ describe.each(LANGUAGES)('%s resources', language => {
         text => !text || foreignScript.test(text.replace(PLACEHOLDER, '').replace(LATIN_TERMS, '')),
       ),
     ).toEqual([]);
+  });
+
+  test('use no synonym of a glossary term', () => {
+    expect(texts.filter(text => DISALLOWED_TERMS[language].test(text))).toEqual([]);
   });
 
   test('attach no suffix to an interpolated value', () => {

@@ -17,13 +17,11 @@ export async function requestSignInCode(page: Page, phone: string, roleName?: st
 
 export async function signInBySms(page: Page, api: ApiDriver, phone: string, roleName?: string) {
   await requestSignInCode(page, phone, roleName);
-  await page
-    .getByRole('textbox', { name: 'Verification code' })
-    .fill(await api.readSignInCode(phone));
+  await page.getByRole('textbox', { name: 'Sign-in code' }).fill(await api.readSignInCode(phone));
 }
 
 export async function enterWrongCode(page: Page, api: ApiDriver, phone: string) {
   const wrongCode = (await api.readSignInCode(phone)) === '111111' ? '222222' : '111111';
-  await page.getByRole('textbox', { name: 'Verification code' }).fill(wrongCode);
+  await page.getByRole('textbox', { name: 'Sign-in code' }).fill(wrongCode);
   await expect(page.getByRole('alert')).toHaveText('Wrong code. Check the SMS and try again.');
 }

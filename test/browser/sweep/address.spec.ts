@@ -39,7 +39,7 @@ test('address without a map or a position', async ({ page, api }) => {
   await disableWebGl(page);
   await denyPosition(page);
   await searchAddress(page, api, 'Unknown 1');
-  await getButton(page, 'Use my position').click();
+  await getButton(page, 'Use my location').click();
   await expect(getButton(page, 'Open Settings')).toBeVisible();
   await scrollToAddress(page);
   await sweepScreen(page, 'address-errors');

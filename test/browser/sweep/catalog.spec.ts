@@ -84,7 +84,7 @@ test('catalog loading, error and empty states', async ({ page, api }) => {
 
   await api.backoffice.patch('/v1/backoffice/cities/oskemen', { active: false });
   await page.reload();
-  await expect(page.getByText('This city is paused')).toBeVisible();
+  await expect(page.getByText('City unavailable')).toBeVisible();
   await sweepScreen(page, 'catalog-city-inactive');
 });
 

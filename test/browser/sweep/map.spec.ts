@@ -28,7 +28,7 @@ demoTest.describe('with a position', () => {
     await waitForMap(page);
     await sweepScreen(page, 'map');
 
-    await getButton(page, 'My position').click();
+    await getButton(page, 'My location').click();
     await waitForMap(page);
     await getButton(page, /boxes from/)
       .first()

@@ -29,7 +29,7 @@ demoTest('order list and paid order', async ({ page, api }) => {
     .click();
   await sweepScreen(page, 'order-paid');
 
-  await page.getByText('Pickup point').evaluate(element => element.scrollIntoView());
+  await page.getByText('Where to collect').evaluate(element => element.scrollIntoView());
   await sweepScreen(page, 'order-paid-scrolled');
 
   await blockApi(page);

@@ -29,7 +29,7 @@ test('phone entry', async ({ page }) => {
 test('code entry', async ({ page, api }) => {
   const phone = generatePhone();
   await requestSignInCode(page, phone);
-  await page.getByRole('textbox', { name: 'Verification code' }).fill('407');
+  await page.getByRole('textbox', { name: 'Sign-in code' }).fill('407');
   await sweepScreen(page, 'welcome-code');
 
   await enterWrongCode(page, api, phone);
