@@ -12,6 +12,7 @@ import { DomainError, requireFound } from '../common/domain-error.ts';
 import { buildPage, mapPage } from '../common/pagination.ts';
 import { queryPrepared } from '../common/query-prepared.ts';
 import { LocationsService } from '../locations/locations.service.ts';
+import { OrderDeadlinesService } from '../orders/lifecycle/order-deadlines.service.ts';
 import { Clock } from '../ports/clock.ts';
 import { buildBoundedScanStatement } from './bounded-scan-statements.ts';
 import type { CatalogRequest } from './catalog-conditions.ts';
@@ -33,6 +34,7 @@ export class CatalogService {
     private readonly dataSource: DataSource,
     private readonly cities: CitiesService,
     private readonly locations: LocationsService,
+    private readonly orderDeadlines: OrderDeadlinesService,
     private readonly clock: Clock,
   ) {}
 
@@ -60,10 +62,10 @@ export class CatalogService {
 
   /** Also returns an offer that is no longer on sale, so that the app can show its status. */
   async getOffer(id: string, position: Partial<Coordinates>): Promise<CatalogOffer> {
-    const rows = await queryPrepared<CatalogOfferRow>(this.dataSource.manager, OFFER_DETAIL_SQL, [
-      id,
-    ]);
-    const row = requireFound(rows[0]);
+    let row = await this.fetchOfferRow(id);
+    if (row.stockRemaining === 0 && (await this.orderDeadlines.releaseExpiredStock([id]))) {
+      row = await this.fetchOfferRow(id);
+    }
     const now = this.clock.now();
     const utcOffsetMinutes = await this.cities.getUtcOffsetMinutes(row.cityId, now);
     return toCatalogOffer(row, position, now, utcOffsetMinutes);
@@ -80,6 +82,12 @@ export class CatalogService {
     const rows = await queryPrepared<SortedOfferRow>(this.dataSource.manager, text, values);
     const page = buildPage(rows, query.limit, getOfferCursor);
     return mapPage(page, row => toCatalogOffer(row, query, now, utcOffsetMinutes));
+  }
+
+  private async fetchOfferRow(id: string): Promise<CatalogOfferRow> {
+    const { manager } = this.dataSource;
+    const [row] = await queryPrepared<CatalogOfferRow>(manager, OFFER_DETAIL_SQL, [id]);
+    return requireFound(row);
   }
 
   /**

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { CitiesModule } from '../cities/cities.module.ts';
+import { OrderLifecycleModule } from '../orders/lifecycle/order-lifecycle.module.ts';
 import { PhotosModule } from '../photos/photos.module.ts';
 import { BackofficeLocationsController } from './backoffice-locations.controller.ts';
 import { BackofficeLocationsService } from './backoffice-locations.service.ts';
@@ -11,7 +12,12 @@ import { StaffLocationController } from './staff-location.controller.ts';
 import { StaffLocationService } from './staff-location.service.ts';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([LocationEntity]), CitiesModule, PhotosModule],
+  imports: [
+    TypeOrmModule.forFeature([LocationEntity]),
+    CitiesModule,
+    OrderLifecycleModule,
+    PhotosModule,
+  ],
   controllers: [LocationsController, StaffLocationController, BackofficeLocationsController],
   providers: [LocationsService, StaffLocationService, BackofficeLocationsService],
   exports: [LocationsService, StaffLocationService, BackofficeLocationsService],

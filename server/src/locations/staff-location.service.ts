@@ -8,6 +8,7 @@ import { CityEntity } from '../cities/entities/city.entity.ts';
 import { CitiesService } from '../cities/cities.service.ts';
 import { assertNoFieldErrors, DomainError } from '../common/domain-error.ts';
 import { reindexOffers } from '../offers/offer-search-index.ts';
+import { OrderDeadlinesService } from '../orders/lifecycle/order-deadlines.service.ts';
 import { PhotosService } from '../photos/photos.service.ts';
 import { Clock } from '../ports/clock.ts';
 import { hasActiveOrders } from './active-orders.ts';
@@ -22,6 +23,7 @@ export class StaffLocationService {
     private readonly locations: LocationsService,
     private readonly cities: CitiesService,
     private readonly photos: PhotosService,
+    private readonly orderDeadlines: OrderDeadlinesService,
     private readonly clock: Clock,
   ) {}
 
@@ -49,6 +51,8 @@ export class StaffLocationService {
   }
 
   async updateLocation(userId: string, update: Partial<LocationInput>): Promise<LocationDetail> {
+    const { id: locationId } = await this.locations.getOwnLocation(userId);
+    await this.orderDeadlines.applyDeadlines({ locationId });
     await this.dataSource.transaction(async manager => {
       const saved = await lockOwnLocation(manager, userId, 'pessimistic_write');
       const edited = { ...saved, ...update };

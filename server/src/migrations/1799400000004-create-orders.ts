@@ -39,11 +39,12 @@ export class CreateOrders1799400000004 implements MigrationInterface {
       CREATE INDEX orders_buyer ON orders (buyer_id, created_at, id);
       CREATE INDEX orders_buyer_active ON orders (buyer_id, created_at, id)
         WHERE status IN ('reserved', 'paid') OR refund_pending;
-      CREATE INDEX orders_buyer_reserved ON orders (buyer_id) WHERE status = 'reserved';
+      CREATE INDEX orders_buyer_unpaid ON orders (buyer_id, reserved_until) WHERE paid_at IS NULL;
       CREATE INDEX orders_location_active ON orders (location_id)
         WHERE status IN ('reserved', 'paid') OR refund_pending;
       CREATE INDEX orders_location_window ON orders (location_id, pickup_end)
         WHERE paid_at IS NOT NULL;
+      CREATE INDEX orders_reservation_deadline ON orders (reserved_until) WHERE status = 'reserved';
       CREATE INDEX orders_pickup_deadline ON orders (pickup_end) WHERE status = 'paid';
       CREATE INDEX orders_earned ON orders (location_id, earned_at) WHERE earned_at IS NOT NULL;
       CREATE INDEX orders_earning_reversed ON orders (location_id, cancelled_at)

@@ -10,6 +10,7 @@ import { hasActiveOrders } from '../locations/active-orders.ts';
 import type { LocationEntity } from '../locations/entities/location.entity.ts';
 import { LocationsService } from '../locations/locations.service.ts';
 import { lockOwnLocation } from '../locations/lock-own-location.ts';
+import { OrderDeadlinesService } from '../orders/lifecycle/order-deadlines.service.ts';
 import { PhotosService } from '../photos/photos.service.ts';
 import { Clock } from '../ports/clock.ts';
 import { OfferEntity } from './entities/offer.entity.ts';
@@ -46,6 +47,7 @@ export class OffersService {
     private readonly locations: LocationsService,
     private readonly cities: CitiesService,
     private readonly photos: PhotosService,
+    private readonly orderDeadlines: OrderDeadlinesService,
     private readonly clock: Clock,
   ) {}
 
@@ -123,8 +125,10 @@ export class OffersService {
     });
   }
 
-  deleteOffer(userId: string, id: string): Promise<void> {
-    return this.dataSource.transaction(async manager => {
+  async deleteOffer(userId: string, id: string): Promise<void> {
+    const { id: locationId } = await this.locations.getOwnLocation(userId);
+    await this.orderDeadlines.applyDeadlines({ locationId });
+    await this.dataSource.transaction(async manager => {
       const { location } = await lockOwnOffer(manager, userId, id);
       if (await hasActiveOrders(manager, location.id, id)) {
         throw new DomainError('OFFER_HAS_ACTIVE_ORDERS');

@@ -31,8 +31,7 @@ export class BuyerOrdersService {
   }
 
   async listOrders(buyerId: string, query: PageQueryDto): Promise<Page<Order>> {
-    await this.deadlines.expireReservations({ buyerId });
-    await this.deadlines.closeMissedPickups({ buyerId });
+    await this.deadlines.applyDeadlines({ buyerId });
     const page = await fetchBuyerOrderPage(this.dataSource, buyerId, query);
     const reviews = await this.listReviews(page.items);
     return {

@@ -9,19 +9,14 @@ import { BuyerOrdersService } from './buyer-orders.service.ts';
 import { CheckoutService } from './checkout/checkout.service.ts';
 import { KaspiCallbackController } from './checkout/kaspi-callback.controller.ts';
 import { ReservationsService } from './checkout/reservations.service.ts';
-import { CurrentOrdersService } from './lifecycle/current-orders.service.ts';
-import { OrderCancellationsService } from './lifecycle/order-cancellations.service.ts';
-import { OrderDeadlinesService } from './lifecycle/order-deadlines.service.ts';
-import { OrderJobs } from './lifecycle/order-jobs.ts';
-import { OrderPaymentsService } from './lifecycle/order-payments.service.ts';
-import { OrderRefundsService } from './lifecycle/order-refunds.service.ts';
+import { OrderLifecycleModule } from './lifecycle/order-lifecycle.module.ts';
 import { OrdersController } from './orders.controller.ts';
 import { CodeChecksService } from './staff/code-checks.service.ts';
 import { StaffOrdersController } from './staff/staff-orders.controller.ts';
 import { StaffOrdersService } from './staff/staff-orders.service.ts';
 
 @Module({
-  imports: [CitiesModule, LocationsModule, PaymentsModule],
+  imports: [CitiesModule, LocationsModule, OrderLifecycleModule, PaymentsModule],
   controllers: [
     OrdersController,
     KaspiCallbackController,
@@ -29,12 +24,6 @@ import { StaffOrdersService } from './staff/staff-orders.service.ts';
     BackofficeOrdersController,
   ],
   providers: [
-    OrderRefundsService,
-    OrderCancellationsService,
-    OrderPaymentsService,
-    OrderDeadlinesService,
-    OrderJobs,
-    CurrentOrdersService,
     BuyerOrdersService,
     ReservationsService,
     CheckoutService,
@@ -43,13 +32,6 @@ import { StaffOrdersService } from './staff/staff-orders.service.ts';
     BackofficeOrdersService,
     StatementService,
   ],
-  exports: [
-    BuyerOrdersService,
-    CheckoutService,
-    OrderCancellationsService,
-    OrderDeadlinesService,
-    OrderPaymentsService,
-    StaffOrdersService,
-  ],
+  exports: [BuyerOrdersService, CheckoutService, OrderLifecycleModule, StaffOrdersService],
 })
 export class OrdersModule {}

@@ -10,9 +10,10 @@ import { BuyerOrdersService } from '../buyer-orders.service.ts';
 import type { OrderEntity } from '../entities/order.entity.ts';
 import { CurrentOrdersService } from '../lifecycle/current-orders.service.ts';
 import { OrderCancellationsService } from '../lifecycle/order-cancellations.service.ts';
+import { OrderDeadlinesService } from '../lifecycle/order-deadlines.service.ts';
 import { OrderPaymentsService } from '../lifecycle/order-payments.service.ts';
 import { toBuyerOrder } from '../order.mapper.ts';
-import { ReservationsService } from './reservations.service.ts';
+import { type Reservation, ReservationsService } from './reservations.service.ts';
 
 /** A new link is issued only while the reservation leaves this much time to pay. */
 const MIN_TIME_TO_PAY_MS = 90 * SECOND_MS;
@@ -26,16 +27,13 @@ export class CheckoutService {
     private readonly payments: PaymentsService,
     private readonly orderPayments: OrderPaymentsService,
     private readonly cancellations: OrderCancellationsService,
+    private readonly deadlines: OrderDeadlinesService,
     private readonly clock: Clock,
   ) {}
 
   /** When the gateway times out, the order is returned reserved and without a `paymentUrl`. */
   async placeOrder(buyerId: string, input: OrderInput, idempotencyKey?: string): Promise<Order> {
-    const { order, isReplay } = await this.reservations.reserveOrder(
-      buyerId,
-      input,
-      idempotencyKey,
-    );
+    const { order, isReplay } = await this.reserveOrder(buyerId, input, idempotencyKey);
     if (isReplay) {
       return this.replayOrder(buyerId, order);
     }
@@ -63,10 +61,33 @@ export class CheckoutService {
     return order;
   }
 
+  /** An expired reservation can still hold the missing stock, as when the jobs are down. */
+  private async reserveOrder(
+    buyerId: string,
+    input: OrderInput,
+    idempotencyKey?: string,
+  ): Promise<Reservation> {
+    try {
+      return await this.reservations.reserveOrder(buyerId, input, idempotencyKey);
+    } catch (error) {
+      const lacksStock = error instanceof DomainError && error.code === 'NOT_ENOUGH_STOCK';
+      const offerIds = input.items.map(item => item.offerId);
+      if (lacksStock && (await this.deadlines.releaseExpiredStock(offerIds))) {
+        return this.reservations.reserveOrder(buyerId, input, idempotencyKey);
+      }
+      throw error;
+    }
+  }
+
   /** The first request may have failed at any point after the reservation. */
   private async replayOrder(buyerId: string, order: OrderEntity): Promise<Order> {
     if (order.cancellationCause === 'payment_unavailable' && order.paymentRef === null) {
       throw new DomainError('PAYMENT_UNAVAILABLE');
+    }
+    // Replays have no rate limit, so one that has a valid link must not reach the gateway.
+    const currentOrder = await this.buyerOrders.getOrder(buyerId, order.id);
+    if (currentOrder.paymentUrl !== null) {
+      return currentOrder;
     }
     await this.renewPaymentIfNeeded(order);
     return this.buyerOrders.getOrder(buyerId, order.id);

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import type { OrderInput } from '../../../../shared/contract/orders.ts';
 import { MAX_UNPAID_ORDER_COUNT, RESERVATION_TTL_MS } from '../../../../shared/rules/limits.ts';
+import { SECOND_MS } from '../../../../shared/rules/time.ts';
 import { DomainError, requireFound } from '../../common/domain-error.ts';
 import { queryPrepared } from '../../common/query-prepared.ts';
 import { buildSelectList } from '../../database/build-select-list.ts';
@@ -11,7 +12,7 @@ import { OrderEntity } from '../entities/order.entity.ts';
 import { buildStockParameters, buildStockUpdate } from '../lifecycle/stock.ts';
 import { buildOrderDraft, lockCartOffers } from './cart.ts';
 
-interface Reservation {
+export interface Reservation {
   order: OrderEntity;
   /** True when an earlier request with the same idempotency key created the order. */
   isReplay: boolean;
@@ -19,7 +20,35 @@ interface Reservation {
 
 interface BuyerState {
   replayedOrderId: string | null;
-  unpaidOrderCount: number;
+  reservedOrderCount: number;
+  /** Orders created within `RESERVATION_TTL_MS` and never paid, including cancelled ones. */
+  recentUnpaidOrderCount: number;
+  /** When the oldest of those orders stops counting. */
+  quotaResetsAt: Date;
+}
+
+/** Bounds the payment links that a create-and-cancel loop can request. */
+export const MAX_RECENT_UNPAID_ORDER_COUNT = 20;
+
+const SELECT_BUYER_STATE = `
+  SELECT (SELECT id FROM orders WHERE idempotency_hash = $2) AS "replayedOrderId",
+    count(*) FILTER (WHERE status = 'reserved')::integer AS "reservedOrderCount",
+    count(*)::integer AS "recentUnpaidOrderCount",
+    coalesce(min(reserved_until), $3) AS "quotaResetsAt"
+  FROM orders
+  WHERE buyer_id = $1 AND paid_at IS NULL AND reserved_until > $3
+    AND cancellation_cause IS DISTINCT FROM 'payment_unavailable'`;
+
+function assertWithinOrderLimits(buyerState: BuyerState, now: Date): void {
+  if (buyerState.reservedOrderCount >= MAX_UNPAID_ORDER_COUNT) {
+    throw new DomainError('TOO_MANY_UNPAID_ORDERS');
+  }
+  if (buyerState.recentUnpaidOrderCount >= MAX_RECENT_UNPAID_ORDER_COUNT) {
+    const retryAfterMs = buyerState.quotaResetsAt.getTime() - now.getTime();
+    throw new DomainError('RATE_LIMITED', {
+      retryAfterSeconds: Math.ceil(retryAfterMs / SECOND_MS),
+    });
+  }
 }
 
 function matchesInput(order: OrderEntity, { items, expectedTotalKzt }: OrderInput): boolean {
@@ -66,9 +95,7 @@ export class ReservationsService {
         }
         return { order, isReplay: true };
       }
-      if (buyerState.unpaidOrderCount >= MAX_UNPAID_ORDER_COUNT) {
-        throw new DomainError('TOO_MANY_UNPAID_ORDERS');
-      }
+      assertWithinOrderLimits(buyerState, this.clock.now());
       const order = await this.createOrder(manager, buyerId, input, idempotencyHash);
       return { order, isReplay: false };
     });
@@ -92,14 +119,11 @@ export class ReservationsService {
     buyerId: string,
     idempotencyHash: Buffer | null,
   ): Promise<BuyerState> {
-    const [buyerState] = await queryPrepared<BuyerState>(
-      manager,
-      `SELECT
-         (SELECT id FROM orders WHERE idempotency_hash = $2) AS "replayedOrderId",
-         count(*)::integer AS "unpaidOrderCount"
-       FROM orders WHERE buyer_id = $1 AND status = 'reserved' AND reserved_until > $3`,
-      [buyerId, idempotencyHash, this.clock.now()],
-    );
+    const [buyerState] = await queryPrepared<BuyerState>(manager, SELECT_BUYER_STATE, [
+      buyerId,
+      idempotencyHash,
+      this.clock.now(),
+    ]);
     return requireFound(buyerState);
   }
 

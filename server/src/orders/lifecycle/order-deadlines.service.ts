@@ -1,5 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource, type FindOptionsWhere, LessThan, LessThanOrEqual } from 'typeorm';
+import {
+  DataSource,
+  type FindOptionsWhere,
+  JsonContains,
+  LessThan,
+  LessThanOrEqual,
+  Or,
+} from 'typeorm';
 import { LATE_PICKUP_TOLERANCE_MS } from '../../../../shared/rules/limits.ts';
 import { canApplyEvent } from '../../../../shared/rules/order-status.ts';
 import { getCollectionDeadline } from '../../../../shared/rules/pickup-window.ts';
@@ -12,10 +19,7 @@ import { OrderPaymentsService } from './order-payments.service.ts';
 import { applyOrderEvent, lockOrder } from './order-transitions.ts';
 import { processInBatches } from './process-in-batches.ts';
 
-interface OrderScope {
-  buyerId?: string;
-  locationId?: string;
-}
+type OrderScope = Pick<FindOptionsWhere<OrderEntity>, 'buyerId' | 'locationId' | 'items'>;
 
 /** Jobs apply deadlines to all orders. Reads apply them to their own scope, in case jobs are down. */
 @Injectable()
@@ -41,11 +45,29 @@ export class OrderDeadlinesService {
     return false;
   }
 
+  async applyDeadlines(scope: OrderScope): Promise<void> {
+    await this.expireReservations(scope);
+    await this.closeMissedPickups(scope);
+  }
+
   expireReservations(scope: OrderScope = {}): Promise<void> {
     return this.processOrders(
-      { ...scope, status: 'reserved', reservedUntil: LessThanOrEqual(this.clock.now()) },
+      { ...scope, ...buildExpiredReservationFilter(this.clock.now()) },
       order => this.expireReservation(order),
     );
+  }
+
+  /** Returns whether an expired reservation held any of the offers, whose stock is then stale. */
+  async releaseExpiredStock(offerIds: string[]): Promise<boolean> {
+    const scope = { items: Or(...offerIds.map(offerId => JsonContains([{ offerId }]))) };
+    const isStale = await this.dataSource.manager.existsBy(OrderEntity, {
+      ...scope,
+      ...buildExpiredReservationFilter(this.clock.now()),
+    });
+    if (isStale) {
+      await this.expireReservations(scope);
+    }
+    return isStale;
   }
 
   closeMissedPickups(scope: OrderScope = {}): Promise<void> {
@@ -87,6 +109,10 @@ export class OrderDeadlinesService {
       }
     });
   }
+}
+
+function buildExpiredReservationFilter(time: Date): FindOptionsWhere<OrderEntity> {
+  return { status: 'reserved', reservedUntil: LessThanOrEqual(time) };
 }
 
 /** Matches paid orders whose collection deadline is before `time`. */
