@@ -61,11 +61,12 @@ export class SupportThreadsService {
     return this.getThread({ id: threadId });
   }
 
+  /** Every thread has a last message, but an inner join makes the planner sort all threads. */
   private selectThreads(filter: ThreadFilter): SelectQueryBuilder<JoinedSupportThread> {
     return this.dataSource
       .createQueryBuilder<JoinedSupportThread>(SupportThreadEntity, 'thread')
       .innerJoinAndMapOne('thread.user', UserEntity, 'user', 'user.id = thread.userId')
-      .innerJoinAndMapOne(
+      .leftJoinAndMapOne(
         'thread.lastMessage',
         SupportMessageEntity,
         'message',

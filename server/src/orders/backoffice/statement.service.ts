@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { stringify } from 'csv-stringify/sync';
 import { DataSource } from 'typeorm';
 import { DomainError } from '../../common/domain-error.ts';
+import { queryPrepared } from '../../common/query-prepared.ts';
 import { LocationEntity } from '../../locations/entities/location.entity.ts';
 import { Clock } from '../../ports/clock.ts';
 import { CSV_DELIMITERS, type StatementQueryDto } from '../dto/statement-query.dto.ts';
@@ -98,7 +99,11 @@ export class StatementService {
     // Excel decodes a CSV file as UTF-8 only when it starts with a byte order mark.
     yield stringify([], { ...options, header: true, bom: true });
     for (const { id, name } of locations) {
-      const lines = await this.dataSource.query<StatementLine[]>(SELECT_LINES, [id, start, end]);
+      const lines = await queryPrepared<StatementLine>(this.dataSource.manager, SELECT_LINES, [
+        id,
+        start,
+        end,
+      ]);
       if (lines.length > 0) {
         const location = { locationId: id, locationName: escapeEmbeddedFormulas(name) };
         const rows = lines.map(line => ({
