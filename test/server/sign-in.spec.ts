@@ -1,5 +1,6 @@
 import { createHmac, hash } from 'node:crypto';
 import { describe, expect, vi } from 'vitest';
+import { SessionsService } from '../../server/src/sign-in/sessions.service.ts';
 import { ServerConfig } from '../../server/src/config/server-config.ts';
 import { generatePhone } from '../setup/api-driver.ts';
 import { freezeClock, test as serverTest } from '../setup/order-fixtures.ts';
@@ -213,6 +214,16 @@ describe('sessions', () => {
 
     expect(await buyer.request('GET', '/v1/me')).toMatchObject({ status: 401 });
     expect(await otherDevice.request('GET', '/v1/me')).toMatchObject({ status: 200 });
+  });
+
+  test('concurrent lookups each get the user of their own token', async ({ api, server }) => {
+    const [first, second] = [await api.signIn(), await api.signIn()];
+    const sessions = server.app.get(SessionsService);
+    const tokens = [second.token, 'unknown', first.token, second.token];
+
+    const userIds = await Promise.all(tokens.map(token => sessions.findUserId(token)));
+
+    expect(userIds).toEqual([second.user.id, undefined, first.user.id, second.user.id]);
   });
 
   test('the back-office token is not a session', async ({ api }) => {
