@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import type { IncomingHttpHeaders, IncomingMessage, ServerResponse } from 'node:http';
 import { createServer, type Server } from 'node:https';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text as readText } from 'node:stream/consumers';
@@ -41,6 +41,8 @@ export class KaspiSimulator extends KaspiProtocol {
   lastRequest?: RecordedRequest;
 
   private readonly faults = new Map<KaspiOperation, { fault: KaspiFault; count: number }>();
+  /** `closeAllConnections` would miss a socket that is still in its TLS handshake. */
+  private readonly sockets = new Set<Socket>();
   private readonly server: Server;
   private readonly certificateDirectory: string;
   private port: number;
@@ -50,6 +52,10 @@ export class KaspiSimulator extends KaspiProtocol {
     this.server = server;
     this.certificateDirectory = certificateDirectory;
     this.port = port;
+    server.on('connection', (socket: Socket) => {
+      this.sockets.add(socket);
+      socket.on('close', () => this.sockets.delete(socket));
+    });
     server.on('request', (request: IncomingMessage, response: ServerResponse) => {
       this.handleRequest(request, response).catch(() => response.destroy());
     });
@@ -102,7 +108,7 @@ export class KaspiSimulator extends KaspiProtocol {
   /** Simulates an outage. Payments are kept, and `startListening` reuses the port. */
   async stopListening(): Promise<void> {
     const closed = once(this.server.close(), 'close');
-    this.server.closeAllConnections();
+    this.sockets.forEach(socket => socket.destroy());
     await closed;
   }
 
