@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCityUtcOffset } from '../../hooks/account/useCityUtcOffset';
-import { useOutgoingMessages } from '../../hooks/support/useOutbox';
+import { useIsSendingMessage, useOutgoingMessages } from '../../hooks/support/useOutbox';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
 import { useFormatter } from '../../i18n/useFormatter';
@@ -20,6 +20,10 @@ import ThemedText from '../ThemedText';
 function ThreadStatusBadge({ thread }: { thread: SupportThread }): ReactElement {
   const { t } = useTranslation();
   const [outgoingMessages] = useOutgoingMessages(thread.id);
+  const isSending = useIsSendingMessage(thread.id);
+  if (isSending) {
+    return <Badge label={t('support.chat.sending')} />;
+  }
   if (outgoingMessages.some(message => !isDelivered(message, [thread.lastMessage]))) {
     return <Badge tone="danger" label={t('support.chat.notSent')} />;
   }

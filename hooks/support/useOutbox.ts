@@ -1,5 +1,6 @@
 import {
   type InfiniteData,
+  useIsMutating,
   useMutation,
   useMutationState,
   useQueryClient,
@@ -40,6 +41,10 @@ export function useOutgoingMessages(
   threadId: string,
 ): [OutgoingMessage[], (action: SetStateAction<OutgoingMessage[]>) => void] {
   return useStoredState(`supportOutbox:${threadId}`, NO_MESSAGES);
+}
+
+export function useIsSendingMessage(threadId: string): boolean {
+  return useIsMutating({ mutationKey: cacheKeys.support.messages(threadId) }) > 0;
 }
 
 /** Keeps each message on the device until the server confirms it or it is in `deliveredMessages`. */

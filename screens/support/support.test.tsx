@@ -96,6 +96,38 @@ test('a message waits for the one before it', async () => {
   expect(apiClient.sendSupportMessage).toHaveBeenCalledTimes(1);
 });
 
+test('a message that was queued when the app was killed does not block the next one', async () => {
+  const ports = await openChat();
+  ports.apiClient.sendSupportMessage.mockReturnValue(new Promise(() => {}));
+  await sendText('First');
+  await sendText('Second');
+  // The next poll writes the offline cache.
+  await advanceTime(5000);
+  screen.unmount();
+  await renderApp(ports, '/support/threads/thread-1');
+
+  await sendText('Third');
+
+  expect(ports.apiClient.sendSupportMessage.mock.lastCall[1].text).toBe('Third');
+});
+
+test('the thread list does not report a message in flight as failed', async () => {
+  const ports = createFakePorts();
+  const thread = buildSupportThread();
+  ports.apiClient.listSupportThreads.mockResolvedValue(buildPage([thread]));
+  ports.apiClient.getSupportThread.mockResolvedValue(thread);
+  ports.apiClient.sendSupportMessage.mockReturnValue(new Promise(() => {}));
+  await renderApp(ports, '/support');
+  fireEvent.press(await screen.findByText(thread.lastMessage.text));
+  await advanceTime(10);
+  await sendText('Any news?');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await advanceTime(10);
+
+  expect(screen.getByRole('button', { name: /Sending…/ })).toBeOnTheScreen();
+});
+
 test('a failed message can be deleted', async () => {
   const { apiClient } = await openChat();
   apiClient.sendSupportMessage.mockRejectedValue(new RequestError('timeout'));
