@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { getLocales } from 'react-native-localize';
 import { saveLanguagePreference } from './services/languagePreference';
 import { RequestError } from './services/ports/RequestError';
@@ -51,6 +52,17 @@ test('a 401 response signs out and deletes the session data', async () => {
   expect(ports.deleteCachedPhotos).toHaveBeenCalled();
 });
 
+test('a launch after an interrupted sign-out removes the remaining data', async () => {
+  const ports = createFakePorts({ isSignedIn: false });
+  await AsyncStorage.setItem('session:cart', '{}');
+
+  await renderApp(ports);
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(ports.notifications.clearNotifications).toHaveBeenCalled();
+  expect(ports.deleteCachedPhotos).toHaveBeenCalled();
+});
+
 test('an offline restart keeps the user signed in', async () => {
   const ports = createFakePorts();
   (await renderApp(ports)).unmount();
@@ -59,6 +71,19 @@ test('an offline restart keeps the user signed in', async () => {
   await renderApp(ports);
 
   expect(listTabLabels()).toContain('Orders');
+});
+
+test('a keychain that is locked during a background launch does not sign the user out', async () => {
+  const ports = createFakePorts();
+  jest
+    .spyOn(ports.tokenStorage, 'readToken')
+    .mockRejectedValueOnce(new Error('Keychain is locked'));
+  AppState.addEventListener.mockClear();
+  await renderApp(ports);
+
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(await screen.findByRole('tab', { name: 'Orders' })).toBeOnTheScreen();
 });
 
 test('an unreadable stored value is reported and does not prevent startup', async () => {

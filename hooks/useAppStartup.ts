@@ -5,6 +5,7 @@ import { i18n } from '../i18n/i18n';
 import { loadLanguagePreference } from '../services/languagePreference';
 import type { AppPorts } from '../services/ports/AppPorts';
 import { monitorConnectivity } from '../services/query/monitorConnectivity';
+import { retryInForeground } from '../services/retryInForeground';
 import { loadClockOffset, synchronizeClock } from '../services/serverClock';
 import type { SessionManager } from '../services/SessionManager';
 import { showToast } from '../services/toast';
@@ -24,7 +25,11 @@ export function useAppStartup(ports: AppPorts, sessionManager: SessionManager): 
 
   useEffect(() => {
     const reportError = (error: unknown): void => ports.crashReporter.reportError(error);
-    const tasks = [loadLanguagePreference(), loadClockOffset(), sessionManager.restoreSession()];
+    const tasks = [
+      retryInForeground(loadLanguagePreference),
+      retryInForeground(loadClockOffset),
+      retryInForeground(() => sessionManager.restoreSession()),
+    ];
     void Promise.all(tasks.map(task => task.catch(reportError))).then(() => setIsLoaded(true));
 
     return ports.apiClient.subscribe(event => {

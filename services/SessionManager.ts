@@ -29,7 +29,8 @@ export class SessionManager {
   async restoreSession(): Promise<void> {
     const token = await this.ports.tokenStorage.readToken();
     if (token === null) {
-      await deleteSessionData();
+      // Completes a sign-out that was interrupted.
+      await this.deleteUserData();
     } else {
       this.setSession(await this.openSession(token));
     }
@@ -48,8 +49,11 @@ export class SessionManager {
     this.session?.store.close();
     this.ports.apiClient.setSessionToken(null);
     this.setSession(null);
+    await Promise.all([this.ports.tokenStorage.deleteToken(), this.deleteUserData()]);
+  }
+
+  private async deleteUserData(): Promise<void> {
     await Promise.all([
-      this.ports.tokenStorage.deleteToken(),
       deleteSessionData(),
       this.ports.notifications.clearNotifications(),
       this.ports.deleteCachedPhotos(),

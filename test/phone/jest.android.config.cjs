@@ -5,5 +5,5 @@ module.exports = {
   ...iosConfig,
   rootDir: '../..',
   preset: 'jest-expo/android',
-  testMatch: ['**/releaseEntry.test.tsx'],
+  testMatch: ['**/{dev,release}Entry.test.tsx'],
 };

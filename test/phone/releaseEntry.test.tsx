@@ -1,15 +1,8 @@
 // Runs twice: as iOS by default, and as Android through jest.android.config.cjs.
 import { nativeSentry, nativeSplashScreen } from './support/fakeNativeModules';
-import '@rnmapbox/maps/setup-jest';
-import { render, screen } from '@testing-library/react-native';
-import { AppRegistry, NativeModules, Platform } from 'react-native';
-import App from '../../App';
-import { advanceTime } from '../setup/renderApp';
-
-jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
-// These two call into C++ through Nitro on import.
-jest.mock('react-native-vision-camera', () => ({}));
-jest.mock('react-native-vision-camera-barcode-scanner', () => ({}));
+import { screen } from '@testing-library/react-native';
+import { NativeModules, Platform } from 'react-native';
+import { launchApp, loadEntry } from './support/loadEntry';
 
 const SENTRY_DSN = 'https://key@sentry.invalid/1';
 
@@ -21,30 +14,19 @@ beforeAll(() => {
     EXPO_PUBLIC_MAPBOX_TOKEN: 'pk.token',
     EXPO_PUBLIC_SENTRY_DSN: SENTRY_DSN,
   });
-  jest.useFakeTimers();
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  jest.requireActual('../../index');
-  // MainActivity and Expo's scene delegate start the component named "main".
-  RootComponent = Object.fromEntries(registerComponent.mock.calls).main();
+  RootComponent = loadEntry('index');
 });
-
-async function launchApp() {
-  render(<RootComponent />);
-  await advanceTime(0);
-  await advanceTime(10);
-  return screen.UNSAFE_getByType(App).props.ports;
-}
 
 describe(`the release entry on ${Platform.OS}`, () => {
   test('replaces the splash screen with the welcome screen', async () => {
-    await launchApp();
+    await launchApp(RootComponent);
 
     expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();
     expect(nativeSplashScreen.hide).toHaveBeenCalled();
   });
 
   test('passes the build config to the API client, Mapbox and Sentry', async () => {
-    const { apiClient } = await launchApp();
+    const { apiClient } = await launchApp(RootComponent);
 
     expect(apiClient.getPhotoSource('/v1/photos/1', 'card', false).uri).toContain(
       'https://api.nesibe.invalid/v1/photos/1',
@@ -56,11 +38,11 @@ describe(`the release entry on ${Platform.OS}`, () => {
   });
 
   test('passes no push service', async () => {
-    expect((await launchApp()).pushService).toBeNull();
+    expect((await launchApp(RootComponent)).pushService).toBeNull();
   });
 
   test('passes an SMS code reader only on Android', async () => {
-    const { smsCodeReader } = await launchApp();
+    const { smsCodeReader } = await launchApp(RootComponent);
 
     expect(smsCodeReader !== null).toBe(Platform.OS === 'android');
   });
