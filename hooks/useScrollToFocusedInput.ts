@@ -30,8 +30,11 @@ export function useScrollToFocusedInput(): FocusedInputScrolling {
       }
       const input = TextInput.State.currentlyFocusedInput();
       input?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        const y = Math.max(0, top + height + BOTTOM_MARGIN - viewportHeight.current);
-        scrollRef.current?.scrollTo({ y });
+        const currentOffset = scrollRef.current?.getNativeScrollRef()?.scrollTop ?? 0;
+        const minOffset = top + height + BOTTOM_MARGIN - viewportHeight.current;
+        if (minOffset > currentOffset) {
+          scrollRef.current?.scrollTo({ y: minOffset });
+        }
       });
     });
     return () => subscription.remove();

@@ -23,6 +23,15 @@ test('does not truncate a number with an extra digit into a valid one', () => {
 test.each(['012 345', 'Nesibe: код входа 012345.\nFA+9qCX9VSu'])(
   'extracts the code from %j',
   input => {
-    expect(extractSignInCode(input)).toBe('012345');
+    expect(extractSignInCode(input, '')).toBe('012345');
   },
 );
+
+test.each([
+  ['01', '2', '012'],
+  ['01', '012345', '012345'],
+  ['999999', '012345', '012345'],
+  ['012345', '6', '012345'],
+])('the code %s followed by %s becomes %s', (previousCode, insertedText, expected) => {
+  expect(extractSignInCode(previousCode + insertedText, previousCode)).toBe(expected);
+});

@@ -11,7 +11,13 @@ export function extractNationalDigits(input: string): string {
   return digits.length > NATIONAL_DIGIT_COUNT ? digits.replace(/^7(?=7)/, '') : digits;
 }
 
-/** Returns the code from typed digits or from a pasted SMS, where it is the first number. */
-export function extractSignInCode(input: string): string {
-  return input.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+/**
+ * Returns the code from typed digits or from a pasted SMS, where it is the first number. A whole
+ * code that is pasted or autofilled after `previousCode` replaces it.
+ */
+export function extractSignInCode(input: string, previousCode: string): string {
+  const digits = input.replace(/\D/g, '');
+  const appendedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : '';
+  const code = appendedDigits.length >= SIGN_IN_CODE_LENGTH ? appendedDigits : digits;
+  return code.slice(0, SIGN_IN_CODE_LENGTH);
 }

@@ -18,6 +18,9 @@ import { SECOND_MS } from '../../shared/rules/time';
 import { extractSignInCode } from '../../utils/signInInput';
 import SignInStep from './SignInStep';
 
+/** Android draws transparent text in black, and iOS ignores touches on a view below 1% opacity. */
+const HIDDEN_INPUT_OPACITY = 0.02;
+
 function ResendControl({ onResend }: { onResend: () => void }): ReactElement {
   const { t } = useTranslation();
   const { resendTimeMs, codeRequest } = useSignInFlow();
@@ -56,9 +59,10 @@ export default function CodeEntryScreen({
     }
   }, [isComplete, code, signIn]);
 
-  // A rejected code is cleared; after a network failure it stays for a retry.
+  // A rejected code is cleared; after any other failure it stays for a retry.
   useEffect(() => {
-    if (getErrorBody(error)) {
+    const errorCode = getErrorBody(error)?.code;
+    if (errorCode === 'SIGN_IN_CODE_INVALID' || errorCode === 'SIGN_IN_CODE_EXPIRED') {
       setCode('');
     }
   }, [error, setCode]);
@@ -90,7 +94,7 @@ export default function CodeEntryScreen({
             onChangeText={text => {
               if (!isPending) {
                 resetSignIn();
-                setCode(extractSignInCode(text));
+                setCode(extractSignInCode(text, code));
               }
             }}
             inputMode="numeric"
@@ -98,6 +102,7 @@ export default function CodeEntryScreen({
             autoFocus
             caretHidden
             className="absolute inset-0 text-transparent web:outline-none"
+            style={{ opacity: HIDDEN_INPUT_OPACITY }}
           />
         </View>
       </FormGroup>

@@ -76,9 +76,12 @@ test('still accepts the previous code when a new one is rate limited', async () 
   expect(screen.getByLabelText('Sign-in code')).toBeOnTheScreen();
 });
 
-test('keeps the code for a retry after a timeout', async () => {
+test.each([
+  ['a timeout', new RequestError('timeout')],
+  ['a server error', buildRequestError('SERVICE_UNAVAILABLE')],
+])('keeps the code for a retry after %s', async (_, error) => {
   const ports = createFakePorts({ isSignedIn: false });
-  ports.apiClient.signIn.mockRejectedValueOnce(new RequestError('timeout'));
+  ports.apiClient.signIn.mockRejectedValueOnce(error);
   await submitPhone(ports);
   await enterCode('012345');
 
@@ -87,3 +90,16 @@ test('keeps the code for a retry after a timeout', async () => {
 
   expect(await ports.tokenStorage.readToken()).toBe('session-token');
 });
+
+test.each(['SIGN_IN_CODE_INVALID', 'SIGN_IN_CODE_EXPIRED'])(
+  'clears the code after %s',
+  async errorCode => {
+    const ports = createFakePorts({ isSignedIn: false });
+    ports.apiClient.signIn.mockRejectedValue(buildRequestError(errorCode));
+    await submitPhone(ports);
+
+    await enterCode('012345');
+
+    expect(screen.getByLabelText('Verification code')).toHaveDisplayValue('');
+  },
+);
