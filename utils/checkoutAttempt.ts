@@ -43,16 +43,22 @@ export function getAttemptOutcome(
   orders: Order[],
   fetchedAtMs: number,
 ): 'paid' | 'failed' | 'pending' {
-  const candidates = orders.filter(order => matchesInput(order, input));
-  const isPaid = candidates.some(
-    ({ paidAt, createdAt }) =>
-      paidAt !== null && Date.parse(createdAt) >= firstSentAtMs - CLOCK_TOLERANCE_MS,
+  const candidates = orders.filter(
+    order =>
+      matchesInput(order, input) &&
+      Date.parse(order.createdAt) >= firstSentAtMs - CLOCK_TOLERANCE_MS,
   );
-  if (isPaid) {
+  if (candidates.some(order => order.paidAt !== null)) {
     return 'paid';
   }
-  const mayBeInFlight = fetchedAtMs <= lastSentAtMs + MAX_REQUEST_DURATION_MS;
-  return mayBeInFlight || candidates.some(order => order.status === 'reserved')
-    ? 'pending'
-    : 'failed';
+  if (candidates.some(order => order.status === 'reserved')) {
+    return 'pending';
+  }
+  // An order cancelled within the tolerance can belong to the previous attempt for the same cart.
+  const isCancelled = candidates.some(
+    ({ cancelledAt }) =>
+      cancelledAt !== null && Date.parse(cancelledAt) > firstSentAtMs + CLOCK_TOLERANCE_MS,
+  );
+  const hasTimedOut = fetchedAtMs > lastSentAtMs + MAX_REQUEST_DURATION_MS;
+  return isCancelled || hasTimedOut ? 'failed' : 'pending';
 }

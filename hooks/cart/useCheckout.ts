@@ -1,5 +1,6 @@
-import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { useCallback } from 'react';
 import { usePorts } from '../../contexts/PortsContext';
 import { getErrorBody } from '../../services/ports/RequestError';
 import { cacheKeys } from '../../services/query/cacheKeys';
@@ -21,6 +22,11 @@ interface Checkout {
   isPending: boolean;
   error: Error | null;
   clearError: () => void;
+}
+
+/** Unlike `isPending`, it does not wait for a render, which a second tap can precede. */
+function isRequestInFlight(queryClient: QueryClient): boolean {
+  return queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 0;
 }
 
 /** Creates the order for the cart. A rejected order adjusts the cart before `error` is set. */
@@ -57,7 +63,7 @@ export function useCheckout(onOrderPlaced: (order: Order) => void): Checkout {
     }
   }
 
-  const mutation = useMutation({
+  const { mutate, reset, isPending, error } = useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: async (request: CheckoutAttempt) => {
       await saveAttempt(request);
@@ -65,12 +71,11 @@ export function useCheckout(onOrderPlaced: (order: Order) => void): Checkout {
     },
     onSuccess: async order => {
       await cacheOrder(queryClient, order);
-      onOrderPlaced(order);
       clearCart();
       clearAttempt();
     },
-    onError: async error => {
-      const body = getErrorBody(error);
+    onError: async requestError => {
+      const body = getErrorBody(requestError);
       if (isDefiniteError(body)) {
         clearAttempt();
         await adjustCart(body);
@@ -80,14 +85,19 @@ export function useCheckout(onOrderPlaced: (order: Order) => void): Checkout {
   });
 
   function placeOrder(): void {
-    // A second tap can arrive before the render that disables the button.
-    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) {
+    if (!isRequestInFlight(queryClient)) {
       acknowledgeChanges();
-      mutation.mutate(buildAttempt(getServerTime()));
+      // A callback passed to `mutate` is skipped after unmounting, so it cannot outlive sign-out.
+      mutate(buildAttempt(getServerTime()), { onSuccess: onOrderPlaced });
     }
   }
 
-  // Unlike `mutation.isPending`, this stays true when `reset` is called during the request.
-  const isPending = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
-  return { placeOrder, isPending, error: mutation.error, clearError: mutation.reset };
+  const clearError = useCallback(() => {
+    // `reset` would also discard the result of a request that is in flight.
+    if (!isRequestInFlight(queryClient)) {
+      reset();
+    }
+  }, [queryClient, reset]);
+
+  return { placeOrder, isPending, error, clearError };
 }

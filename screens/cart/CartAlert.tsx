@@ -4,6 +4,7 @@ import Callout from '../../components/Callout';
 import { useCart } from '../../hooks/cart/useCart';
 import { useCheckoutAttempt } from '../../hooks/cart/useCheckoutAttempt';
 import { useErrorMessages } from '../../hooks/useErrorMessages';
+import { getErrorBody } from '../../services/ports/RequestError';
 import { getCartWindow } from '../../utils/cart';
 import { describeCartChanges } from './describeCartChanges';
 
@@ -19,11 +20,12 @@ export default function CartAlert({
   const { getErrorMessage } = useErrorMessages();
 
   if (attempt) {
+    const isRateLimited = getErrorBody(checkoutError)?.code === 'RATE_LIMITED';
     return (
       <Callout
         tone="warning"
         title={t('cart.unconfirmed.title')}
-        message={t('cart.unconfirmed.message')}
+        message={isRateLimited ? getErrorMessage(checkoutError) : t('cart.unconfirmed.message')}
       />
     );
   }

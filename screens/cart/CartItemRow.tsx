@@ -7,7 +7,6 @@ import Photo from '../../components/Photo';
 import PriceLabel from '../../components/PriceLabel';
 import QuantityStepper from '../../components/QuantityStepper';
 import ThemedText from '../../components/ThemedText';
-import { useCart } from '../../hooks/cart/useCart';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatMoney } from '../../i18n/formatter';
 import { getMaxOrderQty } from '../../shared/rules/offer';
@@ -16,15 +15,18 @@ import type { CartItem } from '../../utils/cart';
 interface CartItemRowProps {
   item: CartItem;
   isReadOnly: boolean;
+  onChangeQty: (qty: number) => void;
+  onRemove: () => void;
 }
 
 export default function CartItemRow({
   item: { offer, qty },
   isReadOnly,
+  onChangeQty,
+  onRemove,
 }: CartItemRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { setQty, removeOffer } = useCart();
   return (
     <View className="gap-2.5 border-t border-divider py-3">
       <Pressable
@@ -52,14 +54,14 @@ export default function CartItemRow({
           min={1}
           max={getMaxOrderQty(offer)}
           disabled={isReadOnly}
-          onChange={value => setQty(offer.id, value)}
+          onChange={onChangeQty}
         />
         <IconButton
           icon={Trash2}
           color="muted"
           label={t('cart.remove', { title: offer.title })}
           disabled={isReadOnly}
-          onPress={() => removeOffer(offer.id)}
+          onPress={onRemove}
           className="mr-auto"
         />
         <PriceLabel

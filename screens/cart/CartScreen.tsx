@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, View } from 'react-native';
@@ -27,8 +27,9 @@ import EmptyCart from './EmptyCart';
 export default function CartScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const scrollRef = useRef<ScrollView>(null);
-  const { items, changes, location, acknowledgeChanges } = useCart();
+  const { items, changes, location, setQty, removeOffer, acknowledgeChanges } = useCart();
   const { attempt } = useCheckoutAttempt();
   const openPayment = useOpenPayment();
   const window = getCartWindow(items);
@@ -91,14 +92,26 @@ export default function CartScreen(): ReactElement {
         <Card className="px-4 pt-3.5">
           <CartLocationHeader location={location} window={window} />
           {items.map(item => (
-            <CartItemRow key={item.offer.id} item={item} isReadOnly={attempt !== null} />
+            <CartItemRow
+              key={item.offer.id}
+              item={item}
+              isReadOnly={attempt !== null}
+              onChangeQty={qty => {
+                clearError();
+                setQty(item.offer.id, qty);
+              }}
+              onRemove={() => {
+                clearError();
+                removeOffer(item.offer.id);
+              }}
+            />
           ))}
         </Card>
         <View className="-mb-6 mt-auto">
           <OrderAmounts totals={totals} />
         </View>
       </ScrollContent>
-      {needsConfirmation && (
+      {needsConfirmation && isFocused && (
         <CartChangesDialog
           changes={changes}
           totalKzt={totals.totalKzt}

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { i18n } from '../../i18n/i18n';
 import { RequestError } from '../../services/ports/RequestError';
 import { MINUTE_MS } from '../../shared/rules/time';
 import { TEST_START_TIME, toAlmatyTime } from '../../test/setup/api-driver';
@@ -8,6 +9,13 @@ import { buildLocation, buildOffer, buildOrder, buildPage } from '../../test/set
 import { buildRequestError } from '../../test/setup/fakes/fakeApiClient';
 import { createFakePorts } from '../../test/setup/fakes/fakePorts';
 import { advanceTime, renderApp } from '../../test/setup/renderApp';
+
+const RESERVED_ORDER = buildOrder({
+  status: 'reserved',
+  pickupCode: null,
+  paidAt: null,
+  paymentUrl: 'https://pay.kaspi.invalid/1',
+});
 
 let ports;
 
@@ -164,6 +172,77 @@ describe('after a lost response', () => {
   });
 });
 
+describe('when the buyer leaves the cart during the request', () => {
+  let resolveRequest;
+  let rejectRequest;
+
+  async function openTab(name) {
+    fireEvent.press(screen.getByRole('tab', { name }));
+    await advanceTime(10);
+  }
+
+  beforeEach(async () => {
+    ports.apiClient.createOrder.mockReturnValue(
+      new Promise((resolve, reject) => {
+        resolveRequest = resolve;
+        rejectRequest = reject;
+      }),
+    );
+    await renderWithCart();
+    await pressButton('Pay with Kaspi');
+    await openTab('Profile');
+  });
+
+  test('Kaspi still opens', async () => {
+    resolveRequest(RESERVED_ORDER);
+    await advanceTime(10);
+
+    expect(ports.paymentLauncher.openPaymentLink).toHaveBeenCalledWith(RESERVED_ORDER.paymentUrl);
+  });
+
+  test('Kaspi does not open after sign-out', async () => {
+    await pressButton('Sign out');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+
+    resolveRequest(RESERVED_ORDER);
+    await advanceTime(10);
+
+    expect(ports.paymentLauncher.openPaymentLink).not.toHaveBeenCalled();
+  });
+
+  test('an error is shown on return', async () => {
+    rejectRequest(buildRequestError('PAYMENT_UNAVAILABLE'));
+    await advanceTime(10);
+
+    await openTab(/^Cart/);
+
+    expect(screen.getByText(/Kaspi is unavailable/)).toBeOnTheScreen();
+  });
+});
+
+test('editing the cart removes the error of its previous contents', async () => {
+  ports.apiClient.createOrder.mockRejectedValue(buildRequestError('WINDOWS_DO_NOT_OVERLAP'));
+  const message = i18n.t('errors.WINDOWS_DO_NOT_OVERLAP', { lng: 'en' });
+  await renderWithCart();
+  await pressButton('Pay with Kaspi');
+  await screen.findByText(message);
+
+  await pressButton('Decrease quantity');
+
+  expect(screen.queryByText(message)).toBeNull();
+});
+
+test('a rate-limited checkout says how long to wait', async () => {
+  ports.apiClient.createOrder.mockRejectedValue(
+    buildRequestError('RATE_LIMITED', { retryAfterSeconds: 40 }),
+  );
+  await renderWithCart();
+
+  await pressButton('Pay with Kaspi');
+
+  expect(screen.getByText(/Try again in 40 s/)).toBeOnTheScreen();
+});
+
 test('opening the cart reports a changed price', async () => {
   ports.apiClient.getOffer.mockResolvedValue(buildOffer({ priceKzt: 2000 }));
 
@@ -186,7 +265,7 @@ test.each([
 });
 
 test('an order without a payment link stays reserved with an explanation', async () => {
-  const order = buildOrder({ status: 'reserved', pickupCode: null, paidAt: null });
+  const order = { ...RESERVED_ORDER, paymentUrl: null };
   ports.apiClient.createOrder.mockResolvedValue(order);
   ports.apiClient.getOrder.mockResolvedValue(order);
   await renderWithCart();
