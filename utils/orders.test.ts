@@ -1,6 +1,6 @@
 import { toAlmatyTime } from '../test/setup/api-driver';
 import { buildOrder } from '../test/setup/builders';
-import { buildOrderListRows, canRetryOrder, getOrderPhase } from './orders';
+import { buildOrderListRows, canRetryOrder, getOrderPhase, isLatePaymentPossible } from './orders';
 
 function toMs(time) {
   return Date.parse(toAlmatyTime(time));
@@ -26,6 +26,19 @@ test.each([
   const order = buildOrder({ status: 'cancelled', cancellationCause });
 
   expect(canRetryOrder(order, toMs(time))).toBe(expected);
+});
+
+test.each([
+  [{ cancellationCause: 'reservation_expired' }, '12:11', true],
+  [{ cancellationCause: 'reservation_expired' }, '12:20', false],
+  [{ cancellationCause: 'reservation_expired', refundPending: true }, '12:11', false],
+  [{ cancellationCause: 'buyer' }, '12:11', true],
+  [{ cancellationCause: 'payment_declined' }, '12:11', false],
+])('isLatePaymentPossible for %j at %s is %s', (fields, time, expected) => {
+  const cancelledAt = toAlmatyTime('12:10');
+  const order = buildOrder({ status: 'cancelled', paidAt: null, cancelledAt, ...fields });
+
+  expect(isLatePaymentPossible(order, toMs(time))).toBe(expected);
 });
 
 test('the list has active orders by urgency, then the history', () => {

@@ -1,9 +1,12 @@
 import type { Order, OrderBase, OrderStatus } from '../shared/contract/orders';
 import { getCollectionDeadline, hasWindowEnded } from '../shared/rules/pickup-window';
-import { SECOND_MS } from '../shared/rules/time';
+import { getReviewEditDeadline } from '../shared/rules/review';
+import { MINUTE_MS, SECOND_MS } from '../shared/rules/time';
 
 /** Allowance for the error of the estimated server time when it is compared with an order's timestamps. */
 export const CLOCK_TOLERANCE_MS = 5 * SECOND_MS;
+
+const LATE_PAYMENT_PERIOD_MS = 10 * MINUTE_MS;
 
 export type OrderState = Pick<OrderBase, 'status' | 'refundPending'>;
 export type OrderDisplayStatus = OrderStatus | 'refund_pending';
@@ -28,6 +31,21 @@ export function isOrderActive(order: OrderState): boolean {
 
 export function hasRefund({ status, refundPending }: OrderState): boolean {
   return status === 'refunded' || refundPending;
+}
+
+/** True while Kaspi can still confirm a payment that the buyer started before the cancellation. */
+export function isLatePaymentPossible(order: OrderBase, nowMs: number): boolean {
+  return (
+    order.cancelledAt !== null &&
+    nowMs < Date.parse(order.cancelledAt) + LATE_PAYMENT_PERIOD_MS &&
+    order.paidAt === null &&
+    order.cancellationCause !== 'payment_declined' &&
+    !hasRefund(order)
+  );
+}
+
+export function shouldPollOrder(order: OrderBase, nowMs: number): boolean {
+  return isOrderActive(order) || isLatePaymentPossible(order, nowMs);
 }
 
 export function getDisplayStatus({ status, refundPending }: OrderState): OrderDisplayStatus {
@@ -75,6 +93,10 @@ export function canRetryOrder(order: OrderBase, nowMs: number): boolean {
     cause === 'payment_unavailable' ||
     cause === 'reservation_expired';
   return hasPaymentFailed && !hasWindowEnded(order, nowMs);
+}
+
+export function canWriteReview({ status, review }: Order, nowMs: number): boolean {
+  return review ? nowMs <= getReviewEditDeadline(review) : status === 'collected';
 }
 
 /** Matches the profile statistic, which does not subtract the service fee. */

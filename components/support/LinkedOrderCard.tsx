@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useOrderQuery } from '../../hooks/orders/useOrderQuery';
 import Card from '../Card';
 import Icon from '../Icon';
-import Photo from '../Photo';
+import OrderPhoto from '../orders/OrderPhoto';
 import ThemedText from '../ThemedText';
 
 interface LinkedOrderCardProps {
@@ -24,16 +24,11 @@ export default function LinkedOrderCard({
   const { t } = useTranslation();
   const order = useOrderQuery(orderId).data;
   const number = order?.number ?? orderNumber;
-  const item = order?.items[0];
   const onPress = order && onOpen;
   return (
     <Card className="flex-row items-center gap-3 py-2 pl-2 pr-3" onPress={onPress}>
-      {item ? (
-        <Photo
-          url={item.photoUrl}
-          category={item.contentsCategory}
-          className="h-10 w-10 rounded-xl"
-        />
+      {order ? (
+        <OrderPhoto order={order} className="h-10 w-10 rounded-xl" />
       ) : (
         <View className="h-10 w-10 items-center justify-center rounded-xl bg-surface-muted">
           <Icon icon={ReceiptText} size={18} color="body" />

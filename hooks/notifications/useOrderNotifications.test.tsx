@@ -136,3 +136,21 @@ describe('the reminder', () => {
     expect(ports.notifications.replaceScheduledNotifications).not.toHaveBeenCalled();
   });
 });
+
+test('the refund of a payment that arrived after the reservation expired is announced', async () => {
+  const expiredOrder = {
+    ...RESERVED_ORDER,
+    status: 'cancelled',
+    cancellationCause: 'reservation_expired',
+    cancelledAt: toAlmatyTime('12:00'),
+  };
+  const ports = await startApp(expiredOrder);
+
+  await pollOrder(ports, {
+    ...expiredOrder,
+    status: 'refunded',
+    refundedAt: toAlmatyTime('12:00:20'),
+  });
+
+  expect(listShownNotifications(ports)).toMatchObject([{ id: 'refunded:order-1' }]);
+});

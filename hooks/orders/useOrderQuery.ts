@@ -2,14 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { usePorts } from '../../contexts/PortsContext';
 import { cacheKeys } from '../../services/query/cacheKeys';
+import { getServerTime } from '../../services/serverClock';
 import type { Order } from '../../shared/contract/orders';
 import { SECOND_MS } from '../../shared/rules/time';
-import { isOrderActive } from '../../utils/orders';
+import { shouldPollOrder } from '../../utils/orders';
 import { copyOrderToList, findListedOrder } from './orderCache';
 
 const POLL_INTERVAL_MS = 3 * SECOND_MS;
 
-/** Starts from the stored order list, so it has data offline. Polls while the order is active. */
+/** Starts from the stored order list, so it has data offline. Polls while the order can change. */
 export function useOrderQuery(orderId: string): UseQueryResult<Order> {
   const { apiClient } = usePorts();
   const queryClient = useQueryClient();
@@ -26,7 +27,7 @@ export function useOrderQuery(orderId: string): UseQueryResult<Order> {
     initialDataUpdatedAt: () => queryClient.getQueryState(cacheKeys.orders.list)?.dataUpdatedAt,
     staleTime: 0,
     refetchInterval: ({ state }) =>
-      state.data !== undefined && isOrderActive(state.data) && POLL_INTERVAL_MS,
+      state.data !== undefined && shouldPollOrder(state.data, getServerTime()) && POLL_INTERVAL_MS,
     subscribed: useIsFocused(),
   });
 }

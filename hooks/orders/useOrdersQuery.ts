@@ -4,10 +4,11 @@ import type { ApiClient } from '../../services/ports/ApiClient';
 import { cacheKeys } from '../../services/query/cacheKeys';
 import { buildOfflineOptions } from '../../services/query/offlineCache';
 import { CURSOR_PAGINATION, flattenPages } from '../../services/query/pagination';
+import { getServerTime } from '../../services/serverClock';
 import type { Page } from '../../shared/contract/common';
 import type { Order } from '../../shared/contract/orders';
 import { SECOND_MS } from '../../shared/rules/time';
-import { isOrderActive } from '../../utils/orders';
+import { isOrderActive, shouldPollOrder } from '../../utils/orders';
 import { copyOrdersToDetails } from './orderCache';
 
 const RESERVED_POLL_INTERVAL_MS = 5 * SECOND_MS;
@@ -27,10 +28,11 @@ function getPollInterval(orders: Order[], alwaysPoll: boolean): number | false {
   if (orders.some(order => order.status === 'reserved')) {
     return RESERVED_POLL_INTERVAL_MS;
   }
-  return (alwaysPoll || orders.some(isOrderActive)) && ACTIVE_POLL_INTERVAL_MS;
+  const shouldPoll = alwaysPoll || orders.some(order => shouldPollOrder(order, getServerTime()));
+  return shouldPoll && ACTIVE_POLL_INTERVAL_MS;
 }
 
-/** The buyer's active orders and the loaded history. Polls while any order is active. */
+/** The buyer's active orders and the loaded history. Polls while any order can change. */
 export function useOrdersQuery({
   subscribed = true,
   alwaysPoll = false,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
+import OrderPhoto from '../../components/orders/OrderPhoto';
 import OrderStatusBadge from '../../components/orders/OrderStatusBadge';
 import StarRow from '../../components/reviews/StarRow';
 import ThemedText from '../../components/ThemedText';
@@ -14,9 +15,9 @@ import { formatMoney } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { Order } from '../../shared/contract/orders';
 import { countBoxes } from '../../shared/rules/pricing';
+import { joinDetails } from '../../utils/joinDetails';
 import { isAwaitingBuyer } from '../../utils/orders';
 import OrderCountdown from './OrderCountdown';
-import OrderPhoto from './OrderPhoto';
 
 /** The capsule only labels the action: the whole card is the button. */
 function NextStep({ order }: { order: Order }): ReactElement {
@@ -67,7 +68,7 @@ export default function OrderCard({ order }: { order: Order }): ReactElement {
             {formatter.formatPickupWindow(order, nowMs)}
           </ThemedText>
           <ThemedText variant="caption" color="muted">
-            {[boxCount, formatMoney(order.totalKzt)].join(' · ')}
+            {joinDetails(boxCount, formatMoney(order.totalKzt))}
           </ThemedText>
           <View className="mt-2 flex-row flex-wrap items-center gap-2">
             <OrderStatusBadge order={order} />

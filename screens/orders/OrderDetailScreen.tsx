@@ -19,7 +19,7 @@ import { useOrderQuery } from '../../hooks/orders/useOrderQuery';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
 import type { Order } from '../../shared/contract/orders';
-import { canRetryOrder } from '../../utils/orders';
+import { canRetryOrder, canWriteReview } from '../../utils/orders';
 import CancelOrderButton from './CancelOrderButton';
 import NotificationPrompt from './NotificationPrompt';
 import OrderTicket from './OrderTicket';
@@ -28,6 +28,7 @@ import ReceiptSection from './ReceiptSection';
 import ReservationActions from './ReservationActions';
 import RetryOrderButton from './RetryOrderButton';
 import ReviewSection from './ReviewSection';
+import TicketSkeleton from './TicketSkeleton';
 
 function CancellationSection({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
@@ -74,7 +75,7 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
       <ScrollContent key={status} hasFooter={footer !== null} className="gap-4 px-5">
         <OrderTicket order={order} />
         {status === 'paid' && <NotificationPrompt order={order} />}
-        {review && <ReviewSection review={review} />}
+        {review && <ReviewSection review={review} isEditable={canWriteReview(order, nowMs)} />}
         <PickupSection order={order} />
         <ReceiptSection order={order} />
         <Card className="px-4">
@@ -100,7 +101,7 @@ export default function OrderDetailScreen({
   return (
     <ScreenLayout>
       <TopBar />
-      <QueryFallback query={query} />
+      <QueryFallback query={query} skeleton={<TicketSkeleton />} />
     </ScreenLayout>
   );
 }

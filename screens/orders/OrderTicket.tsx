@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
+import OrderPhoto from '../../components/orders/OrderPhoto';
 import OrderStatusBadge from '../../components/orders/OrderStatusBadge';
 import ThemedText from '../../components/ThemedText';
 import { useNow } from '../../hooks/useNow';
@@ -12,7 +13,6 @@ import { usePalette } from '../../theme/usePalette';
 import { hasRefund, isAwaitingBuyer } from '../../utils/orders';
 import OrderCountdown from './OrderCountdown';
 import OrderOutcome from './OrderOutcome';
-import OrderPhoto from './OrderPhoto';
 import PickupCode from './PickupCode';
 import RefundProgress from './RefundProgress';
 

@@ -7,14 +7,16 @@ import StarRow from '../../components/reviews/StarRow';
 import SectionTitle from '../../components/SectionTitle';
 import ThemedText from '../../components/ThemedText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useNow } from '../../hooks/useNow';
 import type { OwnReview } from '../../shared/contract/reviews';
-import { getReviewEditDeadline } from '../../shared/rules/review';
 
-export default function ReviewSection({ review }: { review: OwnReview }): ReactElement {
+interface ReviewSectionProps {
+  review: OwnReview;
+  isEditable: boolean;
+}
+
+export default function ReviewSection({ review, isEditable }: ReviewSectionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isEditable = useNow() < getReviewEditDeadline(review);
   return (
     <Card className="gap-3 p-4">
       <SectionTitle title={t('orders.review.title')} trailing={<StarRow stars={review.stars} />} />

@@ -38,7 +38,14 @@ export default function SavingsSection(): ReactElement | null {
   }
   return (
     <Skeleton>
-      <View className="h-64 rounded-card bg-surface-muted" />
+      <View className="h-60 gap-4 rounded-card bg-surface p-4">
+        <View className="h-8 w-28 rounded-badge bg-surface-muted" />
+        <View className="h-12 w-3/5 rounded-badge bg-surface-muted" />
+        <View className="flex-1 flex-row gap-2">
+          <View className="flex-1 rounded-field bg-surface-muted" />
+          <View className="flex-1 rounded-field bg-surface-muted" />
+        </View>
+      </View>
     </Skeleton>
   );
 }

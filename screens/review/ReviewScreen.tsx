@@ -16,13 +16,9 @@ import { useOrderQuery } from '../../hooks/orders/useOrderQuery';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
 import type { Order } from '../../shared/contract/orders';
-import { getReviewEditDeadline } from '../../shared/rules/review';
+import { canWriteReview } from '../../utils/orders';
 import ReviewedOrderCard from './ReviewedOrderCard';
 import ReviewForm from './ReviewForm';
-
-function canWriteReview({ status, review }: Order, nowMs: number): boolean {
-  return review ? nowMs <= getReviewEditDeadline(review) : status === 'collected';
-}
 
 function ReadOnlyReview({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Card from '../../components/Card';
-import Photo from '../../components/Photo';
+import OrderPhoto from '../../components/orders/OrderPhoto';
 import ThemedText from '../../components/ThemedText';
 import type { Order } from '../../shared/contract/orders';
 
@@ -12,23 +12,19 @@ interface ReviewedOrderCardProps {
 }
 
 export default function ReviewedOrderCard({
-  order: { items, location },
+  order,
   children,
 }: ReviewedOrderCardProps): ReactElement {
   return (
     <Card className="gap-3 p-4">
       <View className="flex-row items-center gap-3 border-b border-divider pb-3">
-        <Photo
-          url={items[0]?.photoUrl}
-          category={items[0]?.contentsCategory ?? location.category}
-          className="h-14 w-14 rounded-field"
-        />
+        <OrderPhoto order={order} />
         <View className="flex-1">
           <ThemedText variant="subtitle" numberOfLines={2}>
-            {location.name}
+            {order.location.name}
           </ThemedText>
           <ThemedText variant="caption" color="muted" numberOfLines={2}>
-            {items.map(item => item.title).join(', ')}
+            {order.items.map(item => item.title).join(', ')}
           </ThemedText>
         </View>
       </View>

@@ -8,6 +8,7 @@ import Callout from '../../components/Callout';
 import OfflineBanner from '../../components/OfflineBanner';
 import QueryFallback from '../../components/QueryFallback';
 import ScreenLayout from '../../components/ScreenLayout';
+import Skeleton from '../../components/Skeleton';
 import LinkedOrderCard from '../../components/support/LinkedOrderCard';
 import MessageComposer from '../../components/support/MessageComposer';
 import MessageList from '../../components/support/MessageList';
@@ -23,6 +24,18 @@ import type { SupportMessage } from '../../shared/contract/support';
 import type { ChatRow, MessageDraft } from '../../utils/chatRows';
 
 const NO_MESSAGES: SupportMessage[] = [];
+
+function ChatSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <View className="gap-3 px-5 pt-3">
+        <View className="h-20 w-3/4 self-end rounded-card bg-surface-muted" />
+        <View className="h-24 w-4/5 rounded-card bg-surface-muted" />
+        <View className="h-14 w-1/2 self-end rounded-card bg-surface-muted" />
+      </View>
+    </Skeleton>
+  );
+}
 
 export default function SupportChatScreen({
   route,
@@ -47,7 +60,7 @@ export default function SupportChatScreen({
     return (
       <ScreenLayout>
         <TopBar title={t('support.title')} />
-        <QueryFallback query={messagesQuery} />
+        <QueryFallback query={messagesQuery} skeleton={<ChatSkeleton />} />
       </ScreenLayout>
     );
   }

@@ -20,7 +20,16 @@ function ThreadListSkeleton(): ReactElement {
   return (
     <Skeleton>
       {[0, 1, 2].map(index => (
-        <View key={index} className="mx-5 my-1.5 h-28 rounded-card bg-surface-muted" />
+        <View key={index} className="mx-5 my-1.5 gap-3 rounded-card bg-surface p-4">
+          <View className="flex-row gap-3">
+            <View className="h-11 w-11 rounded-field bg-surface-muted" />
+            <View className="flex-1 gap-2">
+              <View className="h-5 w-2/5 rounded-badge bg-surface-muted" />
+              <View className="h-4 rounded-badge bg-surface-muted" />
+            </View>
+          </View>
+          <View className="h-6 w-24 rounded-badge bg-surface-muted" />
+        </View>
       ))}
     </Skeleton>
   );

@@ -65,7 +65,17 @@ test('staff without a location, and the notification toggles', async ({ page, ap
 
   await page.getByRole('button', { name: 'Notifications' }).click();
   await page.getByRole('switch', { name: 'Order paid' }).click();
-  await sweepScreen(page, 'profile-notifications');
+  await expect(page.getByRole('button', { name: 'Allow notifications' })).toBeVisible();
+  await sweepScreen(page, 'profile-notifications-requestable');
+
+  await page.getByRole('button', { name: 'Allow notifications' }).click();
+  await expect(page.getByText('Notifications are allowed on this phone.')).toBeVisible();
+  await sweepScreen(page, 'profile-notifications-granted');
+
+  await page.evaluate(() => localStorage.setItem('notificationPermission', 'blocked'));
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  await sweepScreen(page, 'profile-notifications-blocked');
 });
 
 test('about', async ({ page, api }) => {
