@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../theme/palette';
 import { usePalette } from '../theme/usePalette';
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** Decorative: screen readers skip it, so the parent must carry the label. */
-export default function Icon({
+function Icon({
   icon: Glyph,
   size = 20,
   color = 'strong',
@@ -32,3 +32,5 @@ export default function Icon({
     </View>
   );
 }
+
+export default memo(Icon);

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { Image } from 'expo-image';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePorts } from '../contexts/PortsContext';
 import { useIsOffline } from '../hooks/useIsOffline';
@@ -19,12 +19,7 @@ interface PhotoProps {
 }
 
 /** A public offer or location photo. Decorative: screen readers skip it. */
-export default function Photo({
-  url,
-  category,
-  size = 'card',
-  className,
-}: PhotoProps): ReactElement {
+function Photo({ url, category, size = 'card', className }: PhotoProps): ReactElement {
   const { apiClient } = usePorts();
   const isOffline = useIsOffline();
   const [failure, setFailure] = useState<{ uri: string; wasOffline: boolean }>();
@@ -66,3 +61,5 @@ export default function Photo({
     </View>
   );
 }
+
+export default memo(Photo);
