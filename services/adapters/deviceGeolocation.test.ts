@@ -80,6 +80,17 @@ describe('on Android', () => {
 
     expect(await deviceGeolocation.requestPermission()).toBe(expectedStatus);
   });
+
+  test('still reports a permanent denial when the app returns to the foreground', async () => {
+    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
+    jest
+      .spyOn(PermissionsAndroid, 'requestMultiple')
+      .mockResolvedValue({ [ACCESS_COARSE_LOCATION]: 'never_ask_again' });
+
+    await deviceGeolocation.requestPermission();
+
+    expect(await deviceGeolocation.getPermissionStatus()).toBe('blocked');
+  });
 });
 
 describe('on iOS', () => {

@@ -18,10 +18,14 @@ Geolocation.setRNConfiguration({
   enableBackgroundLocationUpdates: false,
 });
 
-/** Android reports `blocked` only as the result of a request. */
+/** Android reports `blocked` only as the result of a request, so the last result is kept. */
+let isAndroidPermissionBlocked = false;
+
 async function getAndroidPermissionStatus(): Promise<PermissionStatus> {
-  const { ACCESS_COARSE_LOCATION } = PermissionsAndroid.PERMISSIONS;
-  return (await PermissionsAndroid.check(ACCESS_COARSE_LOCATION)) ? 'granted' : 'requestable';
+  if (await PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.ACCESS_COARSE_LOCATION)) {
+    return 'granted';
+  }
+  return isAndroidPermissionBlocked ? 'blocked' : 'requestable';
 }
 
 /** Android 12 requires both permissions in one request, and the user can grant the coarse one only. */
@@ -36,7 +40,9 @@ async function requestAndroidPermission(): Promise<PermissionStatus> {
     denied: 'requestable',
     never_ask_again: 'blocked',
   } as const;
-  return statusByResult[results[ACCESS_COARSE_LOCATION]];
+  const status = statusByResult[results[ACCESS_COARSE_LOCATION]];
+  isAndroidPermissionBlocked = status === 'blocked';
+  return status;
 }
 
 function getStatusFromError(error: GeolocationError): PermissionStatus {
