@@ -18,6 +18,7 @@ import {
   suspendRequests,
   test,
 } from '../support/fixtures.ts';
+import { denyPosition } from '../support/map-steps.ts';
 import { sweepScreen } from '../support/sweep-screen.ts';
 
 demoTest('catalog with a position', async ({ page, api }) => {
@@ -40,6 +41,7 @@ demoTest('catalog with a position', async ({ page, api }) => {
 
   await blockApi(page);
   await page.reload();
+  await page.getByRole('searchbox').fill('плов');
   await expect(page.getByText('This is your last saved list')).toBeVisible();
   await sweepScreen(page, 'catalog-offline');
 });
@@ -52,6 +54,36 @@ demoTest('catalog without a position', async ({ page, api }) => {
   await getButton(page, 'Not now').click();
   await getButton(page, 'Sort: Earliest pickup').click();
   await sweepScreen(page, 'catalog-sort-sheet');
+});
+
+test('catalog with a failed and a blocked position', async ({ page, context, api }) => {
+  await api.publishOffer(await api.createStaff());
+  await openApp(page, await api.signIn());
+  await getButton(page, 'See what is near you').click();
+  await grantPosition(page, null);
+  await getButton(page, 'Use my location').click();
+  await expect(getButton(page, 'Locate me again')).toBeVisible();
+  await sweepScreen(page, 'catalog-position-failed');
+
+  await context.clearPermissions();
+  await denyPosition(page);
+  await getButton(page, 'Locate me again').click();
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await sweepScreen(page, 'catalog-position-blocked');
+});
+
+test('catalog without matches and after a failed refresh', async ({ page, api }) => {
+  await api.publishOffer(await api.createStaff());
+  await openApp(page, await api.signIn());
+  await expect(getOfferCards(page)).toBeVisible();
+  await page.getByRole('searchbox').fill('суши');
+  await expect(page.getByText('Nothing found')).toBeVisible();
+  await sweepScreen(page, 'catalog-no-matches');
+
+  await failRequests(page, OFFER_LIST_URL);
+  await getButton(page, 'Clear filters').click();
+  await expect(page.getByText('Could not update the list')).toBeVisible();
+  await sweepScreen(page, 'catalog-refresh-failed');
 });
 
 demoTest('catalog search', async ({ page, api }) => {

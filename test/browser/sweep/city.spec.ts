@@ -1,6 +1,13 @@
 import { expect } from '@playwright/test';
 import { getButton } from '../support/catalog-steps.ts';
-import { demoTest, failRequests, openApp, suspendRequests, test } from '../support/fixtures.ts';
+import {
+  blockApi,
+  demoTest,
+  failRequests,
+  openApp,
+  suspendRequests,
+  test,
+} from '../support/fixtures.ts';
 import { sweepScreen } from '../support/sweep-screen.ts';
 
 const CITIES_URL = /\/v1\/cities$/;
@@ -24,6 +31,15 @@ test('city list loading and error states', async ({ page, api }) => {
   resumeRequests();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await sweepScreen(page, 'city-error');
+});
+
+test('city list offline', async ({ page, api }) => {
+  await openApp(page, await api.signIn());
+  await expect(getButton(page, 'Almaty')).toBeVisible();
+  await blockApi(page);
+  await getButton(page, 'Almaty').click();
+  await expect(page.getByText('You are offline').last()).toBeVisible();
+  await sweepScreen(page, 'city-offline');
 });
 
 test('city change with a cart', async ({ page, api }) => {
