@@ -10,7 +10,7 @@ import { DIETS } from '../../shared/contract/offers';
 import { type CatalogFilters, toggleListValue } from '../../utils/catalogFilters';
 import { CATEGORY_APPEARANCE } from '../categoryAppearance';
 import ChoiceChip from '../ChoiceChip';
-import FormGroup, { type FormGroupProps } from '../FormGroup';
+import ChipGroup from '../forms/ChipGroup';
 import { formatMaxDistance, formatMinRating } from './activeFilters';
 import CategoryChips from './CategoryChips';
 import PositionCallout from './PositionCallout';
@@ -28,21 +28,11 @@ function toggleValue<Value>(selectedValue: Value | undefined, value: Value): Val
   return selectedValue === value ? undefined : value;
 }
 
-function ChipGroup({ children, ...groupProps }: FormGroupProps): ReactElement {
-  return (
-    <FormGroup {...groupProps}>
-      <View role="group" aria-label={groupProps.label} className="flex-row flex-wrap gap-x-2">
-        {children}
-      </View>
-    </FormGroup>
-  );
-}
-
 /** "Available now" and the days exclude each other. */
 export function PickupTimeSection({ filters, onChange }: SectionProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ChipGroup label={t('offer.pickupTime')}>
+    <ChipGroup role="group" label={t('offer.pickupTime')}>
       <ChoiceChip
         label={t('catalog.filters.availableNow')}
         isSelected={filters.availableNow === true}
@@ -63,7 +53,7 @@ export function PickupTimeSection({ filters, onChange }: SectionProps): ReactEle
 export function CategorySection({ filters, onChange }: SectionProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ChipGroup label={t('catalog.filters.category')}>
+    <ChipGroup role="group" label={t('catalog.filters.category')}>
       <CategoryChips value={filters.category} onChange={category => onChange({ category })} />
     </ChipGroup>
   );
@@ -74,7 +64,7 @@ export function DistanceSection({ filters, onChange }: SectionProps): ReactEleme
   const { position } = usePosition();
   return (
     <View className="gap-1.5">
-      <ChipGroup label={t('catalog.filters.distance')}>
+      <ChipGroup role="group" label={t('catalog.filters.distance')}>
         {MAX_DISTANCES_KM.map(distanceKm => (
           <ChoiceChip
             key={distanceKm}
@@ -95,7 +85,7 @@ export function DistanceSection({ filters, onChange }: SectionProps): ReactEleme
 export function DietSection({ filters: { diet = [] }, onChange }: SectionProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ChipGroup label={t('catalog.filters.diet')} hint={t('offer.sellerStatement')}>
+    <ChipGroup role="group" label={t('catalog.filters.diet')} hint={t('offer.sellerStatement')}>
       {DIETS.map(value => (
         <ChoiceChip
           key={value}
@@ -111,7 +101,7 @@ export function DietSection({ filters: { diet = [] }, onChange }: SectionProps):
 export function RatingSection({ filters, onChange }: SectionProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ChipGroup label={t('catalog.filters.rating')}>
+    <ChipGroup role="group" label={t('catalog.filters.rating')}>
       {MIN_RATINGS.map(rating => (
         <ChoiceChip
           key={rating}
@@ -131,7 +121,7 @@ export function LocationSection({
 }: SectionProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ChipGroup label={t('catalog.filters.location')}>
+    <ChipGroup role="group" label={t('catalog.filters.location')}>
       {LOCATION_CATEGORIES.map(value => (
         <ChoiceChip
           key={value}

@@ -2,10 +2,15 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFilters } from '../../contexts/FiltersContext';
+import { usePosition } from '../../contexts/PositionContext';
 import { useCatalogQuery } from '../../hooks/catalog/useCatalogQuery';
 import { useOfferCountQuery } from '../../hooks/catalog/useOfferCountQuery';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { type CatalogFilters, omitInactiveFilters } from '../../utils/catalogFilters';
+import {
+  buildCatalogQuery,
+  type CatalogFilters,
+  omitInactiveFilters,
+} from '../../utils/catalogFilters';
 import { parsePriceRange, type PriceRangeText } from '../../utils/priceRange';
 import ActionButton from '../ActionButton';
 import BottomPanel from '../BottomPanel';
@@ -27,9 +32,10 @@ function toPriceRangeText({ minPrice, maxPrice }: CatalogFilters): PriceRangeTex
 
 /** Returns the number of offers that match `filters` and the search, once it is known. */
 function useMatchCount(filters: CatalogFilters, isValid: boolean): number | undefined {
-  const { cityId, q, lat, lon } = useCatalogQuery();
+  const { position } = usePosition();
   const debouncedFilters = useDebouncedValue(filters, COUNT_DEBOUNCE_MS);
-  const countQuery = useOfferCountQuery({ cityId, q, lat, lon, ...debouncedFilters }, isValid);
+  const request = buildCatalogQuery(useCatalogQuery(), debouncedFilters, position);
+  const countQuery = useOfferCountQuery(request, isValid);
   const isCurrent = isValid && debouncedFilters === filters && !countQuery.isPlaceholderData;
   return isCurrent ? countQuery.data : undefined;
 }

@@ -14,6 +14,10 @@ export default function LocationFacts({ location }: { location: LocationSummary 
   return (
     <View className="flex-row flex-wrap items-center gap-x-2">
       <RatingLabel location={location} showsCount />
+      {/* Without a separator, "New" would read as an adjective of the category. */}
+      {location.ratingCount === 0 && (
+        <View className="-mx-0.5 h-[3px] w-[3px] rounded-full bg-muted" />
+      )}
       <ThemedText variant="caption" color="muted" className="shrink">
         {joinDetails(t(`common.locationCategory.${location.category}`), distance)}
       </ThemedText>

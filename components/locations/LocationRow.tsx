@@ -1,44 +1,34 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDistanceLabel } from '../../hooks/catalog/useDistanceLabel';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { LocationSummary } from '../../shared/contract/locations';
-import { joinDetails } from '../../utils/joinDetails';
 import Card from '../Card';
 import Icon from '../Icon';
 import Photo from '../Photo';
-import RatingLabel from '../RatingLabel';
 import ThemedText from '../ThemedText';
+import LocationFacts from './LocationFacts';
 
 interface LocationRowProps {
   location: LocationSummary;
   /** Rendered below the address. Must not contain controls. */
   children?: ReactNode;
-  /** Defaults to opening the location page. */
-  onPress?: () => void;
   /** An icon button that replaces the chevron. */
   action?: ReactElement;
 }
 
-/** A card with the location's photo, name, rating, category, distance and address. */
+/** Summarizes a location and opens its page. */
 export default function LocationRow({
   location,
   children,
-  onPress,
   action,
 }: LocationRowProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const distance = useDistanceLabel(location);
   return (
     <View>
       <Card
         className="flex-row items-center gap-3 p-3"
-        onPress={
-          onPress ?? (() => navigation.navigate('LocationDetail', { locationId: location.id }))
-        }
+        onPress={() => navigation.navigate('LocationDetail', { locationId: location.id })}
       >
         <Photo
           url={location.photoUrl}
@@ -49,12 +39,7 @@ export default function LocationRow({
           <ThemedText variant="subtitle" numberOfLines={2} className={action && 'pr-9'}>
             {location.name}
           </ThemedText>
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <RatingLabel location={location} showsCount />
-            <ThemedText variant="caption" color="muted" className="shrink">
-              {joinDetails(t(`common.locationCategory.${location.category}`), distance)}
-            </ThemedText>
-          </View>
+          <LocationFacts location={location} />
           <ThemedText variant="caption" color="muted" numberOfLines={2}>
             {location.address}
           </ThemedText>

@@ -84,6 +84,11 @@ export default function AddressField({
     }
   }
 
+  function openPicker(changes: Partial<AddressValue>): void {
+    Keyboard.dismiss();
+    setDraft(changes);
+  }
+
   function confirmValue(confirmedValue: AddressValue): void {
     setDraft(null);
     setIsSearching(false);
@@ -116,7 +121,7 @@ export default function AddressField({
         <AddressResults
           query={searchQuery}
           isMapAvailable={map.isAvailable}
-          onSelect={({ address, ...point }) => setDraft({ address, point })}
+          onSelect={({ address, ...point }) => openPicker({ address, point })}
         />
       )}
       <FormGroup
@@ -139,7 +144,7 @@ export default function AddressField({
                 label={t('address.pin.move')}
                 variant="text"
                 size="small"
-                onPress={() => setDraft({})}
+                onPress={() => openPicker({})}
               />
             </View>
           </Card>
@@ -152,7 +157,7 @@ export default function AddressField({
               icon={MapPin}
               variant="tinted"
               size="small"
-              onPress={() => setDraft({})}
+              onPress={() => openPicker({})}
             />
             <ActionButton
               label={t('address.pin.usePosition')}
@@ -160,7 +165,7 @@ export default function AddressField({
               variant="outlined"
               size="small"
               isLoading={positionLookup.isPending}
-              onPress={() => positionLookup.findPosition(point => setDraft({ point }))}
+              onPress={() => positionLookup.findPosition(point => openPicker({ point }))}
             />
             {positionLookup.errorCode && <PositionError code={positionLookup.errorCode} />}
           </View>

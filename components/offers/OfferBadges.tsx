@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { Offer } from '../../shared/contract/offers';
 import { isWindowOpen } from '../../shared/rules/pickup-window';
-import { HOUR_MS } from '../../shared/rules/time';
+import { CLOSING_SOON_MS } from '../../utils/closingSoon';
 import Badge from '../Badge';
-
-const CLOSING_SOON_MS = HOUR_MS;
 
 interface OfferBadgesProps {
   offer: Offer;

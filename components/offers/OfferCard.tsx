@@ -62,7 +62,7 @@ function OfferCard({
           </View>
           <View className="mt-0.5 flex-row items-end gap-2">
             <View className="flex-1 pb-0.5">
-              <PickupWindowLabel offer={offer} nowMs={nowMs} />
+              <PickupWindowLabel window={offer} nowMs={nowMs} />
               <ThemedText variant="caption" color="muted">
                 {joinDetails(t(`common.contentsCategory.${offer.contentsCategory}`), distance)}
               </ThemedText>

@@ -30,7 +30,7 @@ export default function OfferRow({ offer }: { offer: CatalogOffer }): ReactEleme
         <ThemedText variant="subtitle" numberOfLines={2}>
           {offer.title}
         </ThemedText>
-        <PickupWindowLabel offer={offer} nowMs={nowMs} />
+        <PickupWindowLabel window={offer} nowMs={nowMs} />
         <PriceLabel priceKzt={offer.priceKzt} originalPriceKzt={offer.originalPriceKzt} />
         <View className="flex-row flex-wrap gap-1.5">
           <OfferBadges offer={offer} nowMs={nowMs} />

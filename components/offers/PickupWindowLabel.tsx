@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { useFormatter } from '../../i18n/useFormatter';
-import type { Offer } from '../../shared/contract/offers';
+import type { ZonedPickupWindow } from '../../shared/contract/common';
 import { isWindowOpen } from '../../shared/rules/pickup-window';
 import ThemedText from '../ThemedText';
 
 interface PickupWindowLabelProps {
-  offer: Offer;
+  window: ZonedPickupWindow;
   nowMs: number;
 }
 
-export default function PickupWindowLabel({ offer, nowMs }: PickupWindowLabelProps): ReactElement {
+export default function PickupWindowLabel({ window, nowMs }: PickupWindowLabelProps): ReactElement {
   const formatter = useFormatter();
   return (
-    <ThemedText variant="label" color={isWindowOpen(offer, nowMs) ? 'success' : 'strong'}>
-      {formatter.formatPickupWindow(offer, nowMs)}
+    <ThemedText variant="label" color={isWindowOpen(window, nowMs) ? 'success' : 'strong'}>
+      {formatter.formatPickupWindow(window, nowMs)}
     </ThemedText>
   );
 }

@@ -18,7 +18,7 @@ export default function ReviewRow({ review, utcOffsetMinutes }: ReviewRowProps):
   const nowMs = useNow(MINUTE_MS);
   const date = useFormatter().formatDay(review.createdAt, utcOffsetMinutes, nowMs);
   return (
-    <View className="mx-5 gap-1.5 border-b border-divider py-3.5">
+    <View accessible className="mx-5 gap-1.5 border-b border-divider py-3.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <StarRow stars={review.stars} />
         <ThemedText variant="caption" color="muted">

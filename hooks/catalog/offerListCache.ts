@@ -3,6 +3,7 @@ import { cacheKeys } from '../../services/query/cacheKeys';
 import { flattenPages } from '../../services/query/pagination';
 import type { CatalogOffer, OfferListQuery } from '../../shared/contract/catalog';
 import type { Page } from '../../shared/contract/common';
+import { isUnfiltered } from '../../utils/catalogFilters';
 
 /** Keeps its request, because a cursor is valid only with the position that produced it. */
 export interface OfferPage extends Page<CatalogOffer> {
@@ -21,14 +22,6 @@ export function buildOfferListKey({ lat, lon, ...request }: OfferListQuery): Que
   return cacheKeys.catalog.offerList(request);
 }
 
-/** An empty result of a search or a filter says nothing about the rest of the city. */
-export function isUsefulOffline({ pages }: OfferListData): boolean {
-  return pages.some(
-    ({ items, request: { cityId, sort, lat, lon, ...filters } }) =>
-      items.length > 0 || Object.values(filters).every(value => value === undefined),
-  );
-}
-
 /** Returns the cached lists that match `queryKey`, newest first. */
 function findCachedLists(
   queryClient: QueryClient,
@@ -41,12 +34,12 @@ function findCachedLists(
     .sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt);
 }
 
-export function findLatestOfferList(
+export function findUnfilteredOfferList(
   queryClient: QueryClient,
   cityId: string,
 ): CacheEntry<OfferListData> | undefined {
   return findCachedLists(queryClient, cacheKeys.catalog.offerList({ cityId })).find(list =>
-    isUsefulOffline(list.data),
+    isUnfiltered(list.data.pages[0]!.request),
   );
 }
 

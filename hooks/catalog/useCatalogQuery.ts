@@ -1,9 +1,9 @@
-import { useMemo } from 'react';
 import { useFilters } from '../../contexts/FiltersContext';
 import { usePosition } from '../../contexts/PositionContext';
 import { useCurrentUser } from '../../contexts/SessionContext';
 import type { CatalogQuery } from '../../shared/contract/catalog';
 import { normalizeLine } from '../../shared/rules/text';
+import { buildCatalogQuery } from '../../utils/catalogFilters';
 import { useDebouncedValue } from '../useDebouncedValue';
 
 /** Returns the request parameters that the offer list, its count and the map pins share. */
@@ -19,5 +19,5 @@ export function useCatalogQuery(): CatalogQuery {
   if (cityId === null) {
     throw new Error('useCatalogQuery requires a user with a cityId');
   }
-  return useMemo(() => ({ cityId, q, ...filters, ...position }), [cityId, q, filters, position]);
+  return buildCatalogQuery({ cityId, q }, filters, position);
 }

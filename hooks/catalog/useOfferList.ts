@@ -1,12 +1,13 @@
 import { hashKey, type UseInfiniteQueryResult, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { usePosition } from '../../contexts/PositionContext';
 import { flattenPages } from '../../services/query/pagination';
-import type { CatalogOffer, OfferListQuery } from '../../shared/contract/catalog';
-import { hasWindowEnded } from '../../shared/rules/pickup-window';
+import type { CatalogOffer, CatalogQuery, OfferListQuery } from '../../shared/contract/catalog';
 import { useIsOffline } from '../useIsOffline';
-import { useNow } from '../useNow';
-import { buildOfferListKey, findLatestOfferList, type OfferListData } from './offerListCache';
+import { buildOfferListKey, findUnfilteredOfferList, type OfferListData } from './offerListCache';
 import { useOfferListQuery } from './useOfferListQuery';
+import { useOfferSort } from './useOfferSort';
+import { useUnexpiredItems } from './useUnexpiredItems';
 
 export interface OfferList {
   query: UseInfiniteQueryResult<OfferListData>;
@@ -24,20 +25,21 @@ function getListId(request: OfferListQuery): string {
   return hashKey(buildOfferListKey(request));
 }
 
-/** Offline, a request that is not cached falls back to the city's latest cached list. */
-export function useOfferList(request: OfferListQuery): OfferList {
+/** A request that is not cached and cannot be sent yet falls back to the city's unfiltered list. */
+export function useOfferList(catalogQuery: CatalogQuery): OfferList {
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
-  const nowMs = useNow();
+  const { position } = usePosition();
+  const [sort] = useOfferSort();
+  const request = { ...catalogQuery, sort, ...(sort === 'distance' && position) };
   const query = useOfferListQuery(request);
 
-  const needsFallback = isOffline && (query.data === undefined || query.isPlaceholderData);
-  const fallback = needsFallback ? findLatestOfferList(queryClient, request.cityId) : undefined;
+  const isCached = query.data !== undefined && !query.isPlaceholderData;
+  const needsFallback = !isCached && (isOffline || !query.isEnabled);
+  const fallback = needsFallback ? findUnfilteredOfferList(queryClient, request.cityId) : undefined;
   const { data, dataUpdatedAt } = fallback ?? query;
-  const offers = useMemo(
-    () => data && flattenPages(data).filter(offer => !hasWindowEnded(offer, nowMs)),
-    [data, nowMs],
-  );
+  const loadedOffers = useMemo(() => data && flattenPages(data), [data]);
+  const offers = useUnexpiredItems(loadedOffers, 'pickupEnd', dataUpdatedAt);
   const listId = getListId(data?.pages[0]?.request ?? request);
 
   return {

@@ -10,13 +10,9 @@ import { usePosition } from '../../contexts/PositionContext';
 import { cacheKeys } from '../../services/query/cacheKeys';
 import { buildOfflineOptions } from '../../services/query/offlineCache';
 import type { OfferListQuery } from '../../shared/contract/catalog';
-import { HOUR_MS, SECOND_MS } from '../../shared/rules/time';
-import {
-  buildOfferListKey,
-  isUsefulOffline,
-  type OfferListData,
-  type OfferPage,
-} from './offerListCache';
+import { SECOND_MS } from '../../shared/rules/time';
+import { isUnfiltered } from '../../utils/catalogFilters';
+import { buildOfferListKey, type OfferListData, type OfferPage } from './offerListCache';
 
 /** The first page has the smaller default size, so that it arrives quickly. */
 const NEXT_PAGE_SIZE = 50;
@@ -55,9 +51,8 @@ export function useOfferListQuery(request: OfferListQuery): UseInfiniteQueryResu
     staleTime: ({ state }) =>
       Math.max(0, getPageCount(state.data) - SHORT_LIST_PAGE_COUNT) * STALE_TIME_PER_PAGE_MS,
     refetchInterval: ({ state }) => getPageCount(state.data) * REFETCH_INTERVAL_PER_PAGE_MS,
-    ...buildOfflineOptions('catalog', isUsefulOffline),
-    // Each search text has its own list, so these must not stay in memory.
-    ...(request.q !== undefined && { gcTime: HOUR_MS }),
+    // The app starts without filters, so this is the list that a restart needs.
+    ...(isUnfiltered(request) && buildOfflineOptions('catalog')),
   });
 
   const origin = query.isPlaceholderData ? undefined : query.data?.pages[0]?.request;

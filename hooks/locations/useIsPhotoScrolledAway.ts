@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 /** The scroll offset at which the text below the photo reaches the top bar on a small screen. */
-const PHOTO_END_OFFSET = 130;
+const PHOTO_END_OFFSET = 120;
 
 type ScrollHandler = (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 

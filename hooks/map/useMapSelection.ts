@@ -44,6 +44,11 @@ export function useMapSelection(pins: MapPin[], linkedLocationId?: string): MapS
 
   const linkedLocation = isNotFound(linkedQuery.error) ? undefined : linkedQuery.data;
   const location = request && (pins.find(pin => pin.id === request.locationId) ?? linkedLocation);
+  // Otherwise the card would reopen and move the camera when the pin returns.
+  if (request?.source === 'tap' && !location) {
+    setRequest(null);
+  }
+
   return {
     selection: request && location ? { request, location } : null,
     selectPin: pin => setRequest({ locationId: pin.id, source: 'tap' }),

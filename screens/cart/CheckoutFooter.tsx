@@ -11,9 +11,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNow } from '../../hooks/useNow';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { ZonedPickupWindow } from '../../shared/contract/common';
-import { HOUR_MS } from '../../shared/rules/time';
-
-const CLOSING_SOON_MS = HOUR_MS;
+import { CLOSING_SOON_MS } from '../../utils/closingSoon';
 
 function CheckoutTerms({ window }: { window: ZonedPickupWindow }): ReactElement {
   const { t } = useTranslation();

@@ -177,9 +177,9 @@ describe('offline', () => {
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
 
-  test('a search without results does not replace the stored list', async () => {
+  test('a search does not replace the stored list', async () => {
     await renderCatalog();
-    ports.apiClient.listOffers.mockResolvedValue(buildPage());
+    ports.apiClient.listOffers.mockResolvedValue(buildPage([buildOffer({ title: 'Самса' })]));
     await enterSearch('самса');
     screen.unmount();
 
@@ -187,6 +187,43 @@ describe('offline', () => {
     await renderApp(ports);
 
     expect(await screen.findByText(OFFER_TITLE)).toBeOnTheScreen();
+  });
+
+  test("an uncached search shows the unfiltered list, not another search's results", async () => {
+    await renderCatalog();
+    ports.apiClient.listOffers.mockResolvedValue(buildPage([buildOffer({ title: 'Самса' })]));
+    await enterSearch('самса');
+    disconnectApi();
+
+    await enterSearch('плов');
+
+    expect(screen.getByText(OFFER_TITLE)).toBeOnTheScreen();
+    expect(screen.queryByText('Самса')).toBeNull();
+  });
+});
+
+describe('after a restart', () => {
+  test('does not call the city empty while an expired list is refetched', async () => {
+    await renderCatalog();
+    screen.unmount();
+    jest.setSystemTime(new Date(toAlmatyTime('12:00', 1)));
+    ports.apiClient.listOffers.mockReturnValue(new Promise(() => {}));
+
+    await renderApp(ports);
+
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+    expect(screen.queryByText(/^No boxes right now/)).toBeNull();
+  });
+
+  test('shows the stored list before the location permission is read', async () => {
+    ports.geolocation.getPermissionStatus.mockResolvedValue('granted');
+    await renderCatalog();
+    screen.unmount();
+    ports.geolocation.getPermissionStatus.mockReturnValue(new Promise(() => {}));
+
+    await renderApp(ports);
+
+    expect(screen.getByText(OFFER_TITLE)).toBeOnTheScreen();
   });
 });
 
@@ -242,6 +279,16 @@ describe('with the location permission', () => {
 
     expect(screen.getByRole('button', { name: 'Sort: Earliest pickup' })).toBeOnTheScreen();
     expect(screen.queryByText(/\skm/)).toBeNull();
+  });
+
+  test('does not send the position with a sort that does not use it', async () => {
+    await renderCatalog();
+    await pressButton(/^Sort:/);
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Earliest pickup' }));
+    await advanceTime(10);
+
+    expect(getListRequests().at(-1)).toEqual({ cityId: 'almaty', sort: 'pickupStart' });
   });
 
   test('updates the loaded pages in place after a move', async () => {

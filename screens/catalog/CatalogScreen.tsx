@@ -8,7 +8,6 @@ import PagedList from '../../components/PagedList';
 import ScreenLayout from '../../components/ScreenLayout';
 import { useCatalogQuery } from '../../hooks/catalog/useCatalogQuery';
 import { useOfferList } from '../../hooks/catalog/useOfferList';
-import { useOfferSort } from '../../hooks/catalog/useOfferSort';
 import { useFavorites } from '../../hooks/favorites/useFavorites';
 import type { CatalogOffer } from '../../shared/contract/catalog';
 import CatalogHeader from './CatalogHeader';
@@ -18,8 +17,7 @@ import { useOfferListScroll } from './useOfferListScroll';
 
 export default function CatalogScreen(): ReactElement {
   const catalogQuery = useCatalogQuery();
-  const [sort] = useOfferSort();
-  const list = useOfferList({ ...catalogQuery, sort });
+  const list = useOfferList(catalogQuery);
   const scrollProps = useOfferListScroll(list);
   const { favoriteIds, setFavorite } = useFavorites();
   const [viewportHeight, setViewportHeight] = useState(0);

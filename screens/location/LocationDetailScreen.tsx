@@ -1,13 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import DetailSkeleton from '../../components/catalog/DetailSkeleton';
 import PhotoTopBar from '../../components/locations/PhotoTopBar';
 import OfflineBanner from '../../components/OfflineBanner';
 import PagedList from '../../components/PagedList';
 import QueryFallback from '../../components/QueryFallback';
 import ReviewRow from '../../components/reviews/ReviewRow';
 import ScreenLayout from '../../components/ScreenLayout';
-import Skeleton from '../../components/Skeleton';
 import TopBar from '../../components/TopBar';
 import { useIsPhotoScrolledAway } from '../../hooks/locations/useIsPhotoScrolledAway';
 import { useLocationOffersQuery } from '../../hooks/locations/useLocationOffersQuery';
@@ -21,22 +21,11 @@ import RatingSection from './RatingSection';
 import UnlistedLocation from './UnlistedLocation';
 import WalkingEstimate from './WalkingEstimate';
 
-const SKELETON = (
-  <Skeleton>
-    <View className="gap-3 px-5">
-      <View className="h-32 rounded-card bg-surface-muted" />
-      <View className="h-8 w-2/3 rounded-badge bg-surface-muted" />
-      <View className="mb-3 h-4 w-1/2 rounded-badge bg-surface-muted" />
-      <View className="h-28 rounded-card bg-surface-muted" />
-      <View className="h-28 rounded-card bg-surface-muted" />
-    </View>
-  </Skeleton>
-);
-
 export default function LocationDetailScreen({
   route,
 }: StaticScreenProps<{ locationId: string }>): ReactElement {
   const { locationId } = route.params;
+  const { top } = useSafeAreaInsets();
   const locationQuery = useLocationQuery(locationId);
   const offersQuery = useLocationOffersQuery(locationId);
   const reviewsQuery = useLocationReviewsQuery(locationId);
@@ -56,12 +45,15 @@ export default function LocationDetailScreen({
     return (
       <ScreenLayout>
         <TopBar />
-        <QueryFallback query={{ error, isFetching, refetch: refetchPage }} skeleton={SKELETON} />
+        <QueryFallback
+          query={{ error, isFetching, refetch: refetchPage }}
+          skeleton={<DetailSkeleton />}
+        />
       </ScreenLayout>
     );
   }
   return (
-    <ScreenLayout>
+    <ScreenLayout isFullBleed>
       <PhotoTopBar title={location.name} location={location} isOpaque={isPhotoScrolledAway} />
       <PagedList
         query={reviewsQuery}
@@ -83,6 +75,7 @@ export default function LocationDetailScreen({
           location.ratingCount > 0 && !reviewsQuery.data && <QueryFallback query={reviewsQuery} />
         }
         onScroll={trackScroll}
+        progressViewOffset={top}
         {...refreshProps}
       />
     </ScreenLayout>

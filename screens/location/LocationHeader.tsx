@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import LocationFacts from '../../components/locations/LocationFacts';
+import PhotoHeader from '../../components/locations/PhotoHeader';
 import Photo from '../../components/Photo';
 import ThemedText from '../../components/ThemedText';
 import type { LocationSummary } from '../../shared/contract/locations';
@@ -13,22 +14,23 @@ interface LocationHeaderProps {
 
 export default function LocationHeader({ location, children }: LocationHeaderProps): ReactElement {
   return (
-    <View>
-      <Photo
-        url={location.photoUrl}
-        category={location.category}
-        size="full"
-        className="aspect-[8/5] w-full"
-      />
-      <View className="-mt-6 gap-4 rounded-t-3xl bg-background px-5 pt-4">
-        <View className="gap-0.5">
-          <ThemedText role="heading" variant="display">
-            {location.name}
-          </ThemedText>
-          <LocationFacts location={location} />
-        </View>
-        {children}
+    <PhotoHeader
+      photo={
+        <Photo
+          url={location.photoUrl}
+          category={location.category}
+          size="full"
+          className="flex-1"
+        />
+      }
+    >
+      <View className="gap-0.5 pb-1">
+        <ThemedText role="heading" variant="display">
+          {location.name}
+        </ThemedText>
+        <LocationFacts location={location} />
       </View>
-    </View>
+      {children}
+    </PhotoHeader>
   );
 }

@@ -4,14 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
+import InfoCard from '../../components/catalog/InfoCard';
 import OfferRow from '../../components/offers/OfferRow';
 import QueryFallback from '../../components/QueryFallback';
 import SectionTitle from '../../components/SectionTitle';
 import Skeleton from '../../components/Skeleton';
-import { useNow } from '../../hooks/useNow';
+import { useUnexpiredItems } from '../../hooks/catalog/useUnexpiredItems';
 import type { CatalogOffer } from '../../shared/contract/catalog';
-import { isOfferOrderable } from '../../shared/rules/offer';
-import InfoCard from './InfoCard';
 
 const SKELETON = (
   <Skeleton>
@@ -25,10 +24,9 @@ export default function LocationOffers({
   query: UseInfiniteQueryResult<CatalogOffer[]>;
 }): ReactElement {
   const { t } = useTranslation();
-  const nowMs = useNow();
-  const offers = query.data?.filter(offer => isOfferOrderable(offer, nowMs));
+  const offers = useUnexpiredItems(query.data, 'pickupEnd', query.dataUpdatedAt);
   return (
-    <View className="gap-3 pt-2">
+    <View className="gap-3 pt-3">
       <SectionTitle title={t('location.offers.title')} />
       {!offers && <QueryFallback query={query} skeleton={SKELETON} />}
       {offers?.map(offer => (

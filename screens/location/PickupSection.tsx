@@ -39,7 +39,7 @@ export default function PickupSection({ location }: { location: LocationDetail }
   }
 
   return (
-    <View className="gap-3 pt-2">
+    <View className="gap-3 pt-3">
       <SectionTitle title={t('location.pickup.title')} />
       <Card className="p-1.5">
         {map.isAvailable && (

@@ -23,7 +23,7 @@ function OwnerPreview({ location }: { location: LocationDetail }): ReactElement 
   const [isPhotoScrolledAway, trackScroll] = useIsPhotoScrolledAway();
   const status = location.status === 'pending' ? 'pending' : 'suspended';
   return (
-    <ScreenLayout>
+    <ScreenLayout isFullBleed>
       <PhotoTopBar title={location.name} isOpaque={isPhotoScrolledAway} />
       <ScrollContent className="" scrollEventThrottle={16} onScroll={trackScroll}>
         <LocationHeader location={location}>

@@ -1,6 +1,7 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import InfoCard from '../../components/catalog/InfoCard';
 import PositionPrompt from '../../components/catalog/PositionPrompt';
 import { usePosition } from '../../contexts/PositionContext';
 import { useNow } from '../../hooks/useNow';
@@ -11,7 +12,6 @@ import type { LocationDetail } from '../../shared/contract/locations';
 import { calculateDistanceKm, isWithinCity } from '../../shared/rules/geo';
 import type { Tone } from '../../theme/tones';
 import { assessWalk, estimateWalkingDuration, type WalkOutcome } from '../../utils/walkingEstimate';
-import InfoCard from './InfoCard';
 
 const OUTCOME_TONES: Record<WalkOutcome, Tone> = {
   inTime: 'success',
@@ -46,6 +46,7 @@ function EstimateCard({
       icon={Footprints}
       title={title}
       tone={OUTCOME_TONES[walk.outcome]}
+      isStatus
       description={t(`location.walk.outcome.${walk.outcome}`, {
         endTime: formatTime(walk.endMs, utcOffsetMinutes),
         departureTime: formatTime(walk.latestDepartureMs, utcOffsetMinutes),

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { TEST_START_TIME } from '../../test/setup/api-driver';
 import { buildLocation, buildPage } from '../../test/setup/builders';
 import FakeMapView from '../../test/setup/fakes/FakeMapView';
@@ -58,10 +59,18 @@ test('retries a failed map from the list', async () => {
   expect(screen.getByRole('button', { name: /Near bakery, Bakery, boxes from/ })).toBeOnTheScreen();
 });
 
-test('hides a cached pin whose only offer has ended', async () => {
-  await renderMap({ pins: [FAR_PIN, { ...NEAR_PIN, pickupEnd: TEST_START_TIME }] });
+test('hides a cached pin whose offers have all ended', async () => {
+  await renderMap({
+    pins: [FAR_PIN, { ...NEAR_PIN, offerCount: 2, lastPickupEnd: TEST_START_TIME }],
+  });
 
   expect(screen.getByRole('button', { name: /boxes from/ })).toHaveAccessibleName(/Far bakery/);
+});
+
+test('keeps a cached pin after the end of its earliest window', async () => {
+  await renderMap({ pins: [{ ...NEAR_PIN, offerCount: 2, pickupEnd: TEST_START_TIME }] });
+
+  expect(screen.getByRole('button', { name: /Near bakery/ })).toBeOnTheScreen();
 });
 
 test('a background refresh does not move the camera', async () => {
@@ -84,6 +93,56 @@ test('closes the card when the selected location sells out', async () => {
   await advanceTime(61_000);
 
   expect(screen.queryByText('Near bakery')).toBeNull();
+});
+
+test('does not reopen the card when a sold-out location returns', async () => {
+  const { apiClient } = await renderMap();
+  await pressButton(/Near bakery/);
+  apiClient.listMapPins.mockResolvedValueOnce(buildPage([FAR_PIN]));
+  await advanceTime(61_000);
+
+  await advanceTime(61_000);
+
+  expect(screen.getByRole('button', { name: /Near bakery/ })).toBeCollapsed();
+});
+
+describe('Android Back', () => {
+  let backHandlers;
+
+  beforeEach(() => {
+    backHandlers = new Set();
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
+      backHandlers.add(handler);
+      return { remove: () => backHandlers.delete(handler) };
+    });
+  });
+
+  afterEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+  });
+
+  function pressBack() {
+    act(() => void [...backHandlers].reverse().some(handler => handler()));
+  }
+
+  test('closes the card', async () => {
+    await renderMap();
+    await pressButton(/Near bakery/);
+
+    pressBack();
+
+    expect(screen.getByRole('button', { name: /Near bakery/ })).toBeCollapsed();
+  });
+
+  test('returns from the list to the map', async () => {
+    await renderMap();
+    await pressButton(/list/i);
+
+    pressBack();
+
+    expect(screen.getByRole('button', { name: 'Whole city' })).toBeOnTheScreen();
+  });
 });
 
 test('shows a linked location that has no pin', async () => {

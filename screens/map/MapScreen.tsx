@@ -7,8 +7,9 @@ import OfflineBanner from '../../components/OfflineBanner';
 import { useCurrentUser } from '../../contexts/SessionContext';
 import { useCurrentCity } from '../../hooks/cities/useCitiesQuery';
 import { useMapAvailability } from '../../hooks/map/useMapAvailability';
-import { useMapPinsQuery } from '../../hooks/map/useMapPinsQuery';
-import { useMeasuredSize } from '../../hooks/map/useMeasuredSize';
+import { useMapPins } from '../../hooks/map/useMapPins';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import PinList from './PinList';
 import PinMap from './PinMap';
 
@@ -19,7 +20,7 @@ interface MapScreenProps {
 function CityMap({ linkedLocationId }: { linkedLocationId: string | undefined }): ReactElement {
   const { top } = useSafeAreaInsets();
   const city = useCurrentCity();
-  const query = useMapPinsQuery();
+  const { query, pins } = useMapPins();
   const map = useMapAvailability();
   const [size, measureScreen] = useMeasuredSize();
   const [headerSize, measureHeader] = useMeasuredSize();
@@ -36,6 +37,8 @@ function CityMap({ linkedLocationId }: { linkedLocationId: string | undefined })
     map.retry();
   }
 
+  useAndroidBack(prefersList && canShowMap, showMap);
+
   // `ScreenLayout` is not used, because it would resize the map when the keyboard opens.
   return (
     <View className="flex-1 bg-background" onLayout={measureScreen}>
@@ -45,13 +48,14 @@ function CityMap({ linkedLocationId }: { linkedLocationId: string | undefined })
         style={{ paddingTop: top + 12 }}
         onLayout={measureHeader}
       >
-        <CatalogSearchBar isLoading={query.isPending || query.isPlaceholderData} />
+        <CatalogSearchBar isLoading={pins ? query.isPlaceholderData : query.isFetching} />
         <OfflineBanner dataUpdatedAt={query.dataUpdatedAt} className="mx-5" />
       </View>
       {canShowMap && size && headerSize && (
         <PinMap
           cityCenter={city}
           query={query}
+          pins={pins}
           linkedLocationId={linkedLocationId}
           size={size}
           headerHeight={headerSize.height}
@@ -63,6 +67,7 @@ function CityMap({ linkedLocationId }: { linkedLocationId: string | undefined })
       {showsList && (
         <PinList
           query={query}
+          pins={pins}
           isMapAvailable={map.isAvailable}
           onShowMap={canShowMap || map.canRetry ? showMap : undefined}
         />

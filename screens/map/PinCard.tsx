@@ -7,15 +7,15 @@ import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import LocationFacts from '../../components/locations/LocationFacts';
+import PickupWindowLabel from '../../components/offers/PickupWindowLabel';
 import Photo from '../../components/Photo';
 import ThemedText from '../../components/ThemedText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
 import { formatMoney } from '../../i18n/formatter';
-import { useFormatter } from '../../i18n/useFormatter';
 import type { MapPin } from '../../shared/contract/catalog';
 import type { LocationSummary } from '../../shared/contract/locations';
-import { hasWindowEnded, isWindowOpen } from '../../shared/rules/pickup-window';
+import { hasWindowEnded } from '../../shared/rules/pickup-window';
 import { MINUTE_MS } from '../../shared/rules/time';
 
 interface PinCardProps {
@@ -26,13 +26,8 @@ interface PinCardProps {
 }
 
 function NextWindow({ pin }: { pin: MapPin }): ReactElement | null {
-  const formatter = useFormatter();
   const nowMs = useNow(MINUTE_MS);
-  return hasWindowEnded(pin, nowMs) ? null : (
-    <ThemedText variant="label" color={isWindowOpen(pin, nowMs) ? 'success' : 'strong'}>
-      {formatter.formatPickupWindow(pin, nowMs)}
-    </ThemedText>
-  );
+  return hasWindowEnded(pin, nowMs) ? null : <PickupWindowLabel window={pin} nowMs={nowMs} />;
 }
 
 function StockAndPrice({ pin }: { pin: MapPin }): ReactElement {

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import type { UseQueryResult } from '@tanstack/react-query';
 import MapIcon from 'lucide-react-native/icons/map';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
@@ -14,6 +13,7 @@ import Skeleton from '../../components/Skeleton';
 import StatusMessage from '../../components/StatusMessage';
 import { useFilters } from '../../contexts/FiltersContext';
 import { usePosition } from '../../contexts/PositionContext';
+import type { MapPins } from '../../hooks/map/useMapPins';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { MapPin } from '../../shared/contract/catalog';
@@ -21,8 +21,7 @@ import type { Coordinates } from '../../shared/contract/common';
 import { calculateDistanceKm } from '../../shared/rules/geo';
 import PinCard from './PinCard';
 
-interface PinListProps {
-  query: UseQueryResult<MapPin[]>;
+interface PinListProps extends MapPins {
   isMapAvailable: boolean;
   /** Omitted when there is no map to return to. */
   onShowMap?: () => void;
@@ -35,10 +34,10 @@ function sortPins(pins: MapPin[], position: Coordinates | null): MapPin[] {
   return [...pins].sort((a, b) => getSortKey(a) - getSortKey(b));
 }
 
-function EmptyList({ query }: Pick<PinListProps, 'query'>): ReactElement {
+function EmptyList({ query, pins }: MapPins): ReactElement {
   const { t } = useTranslation();
   const { hasActiveFilters, clearFilters } = useFilters();
-  if (!query.data || query.isPlaceholderData) {
+  if (!pins) {
     const skeleton = (
       <Skeleton>
         {[1, 2, 3].map(key => (
@@ -66,17 +65,22 @@ function EmptyList({ query }: Pick<PinListProps, 'query'>): ReactElement {
 }
 
 /** The map's locations as a list: the fallback without a map, and a screen reader's way to all. */
-export default function PinList({ query, isMapAvailable, onShowMap }: PinListProps): ReactElement {
+export default function PinList({
+  query,
+  pins,
+  isMapAvailable,
+  onShowMap,
+}: PinListProps): ReactElement {
   const { t } = useTranslation();
   const { position } = usePosition();
   const bottomInset = useBottomInset();
   const refreshProps = usePullToRefresh(query.refetch);
-  const pins = useMemo(() => sortPins(query.data ?? [], position), [query.data, position]);
+  const sortedPins = useMemo(() => sortPins(pins ?? [], position), [pins, position]);
 
   return (
     <View className="flex-1 bg-background">
       <FlashList
-        data={pins}
+        data={sortedPins}
         keyExtractor={pin => pin.id}
         renderItem={({ item }) => (
           <View className="px-5 pb-3">
@@ -86,14 +90,14 @@ export default function PinList({ query, isMapAvailable, onShowMap }: PinListPro
         ListHeaderComponent={
           <View className="gap-3 px-5 pb-3 pt-1">
             {!isMapAvailable && <Callout message={t('map.unavailable')} />}
-            {pins.length > 0 && (
-              <SectionTitle title={t('map.locationCount', { count: pins.length })} />
+            {sortedPins.length > 0 && (
+              <SectionTitle title={t('map.locationCount', { count: sortedPins.length })} />
             )}
           </View>
         }
         ListEmptyComponent={
           <View className="px-5">
-            <EmptyList query={query} />
+            <EmptyList query={query} pins={pins} />
           </View>
         }
         ListFooterComponent={<View className="h-16" style={{ marginBottom: bottomInset }} />}

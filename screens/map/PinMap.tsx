@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -7,9 +6,11 @@ import MapCanvas from '../../components/map/MapCanvas';
 import { usePosition } from '../../contexts/PositionContext';
 import { useAutomaticFraming } from '../../hooks/map/useAutomaticFraming';
 import { useMapCamera } from '../../hooks/map/useMapCamera';
+import type { MapPins } from '../../hooks/map/useMapPins';
 import { useMapSelection } from '../../hooks/map/useMapSelection';
-import { useMeasuredSize } from '../../hooks/map/useMeasuredSize';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import type { MapPin } from '../../shared/contract/catalog';
 import type { Coordinates } from '../../shared/contract/common';
 import {
@@ -35,9 +36,8 @@ import SelectionCard from './SelectionCard';
 
 const NO_PINS: MapPin[] = [];
 
-interface PinMapProps {
+interface PinMapProps extends MapPins {
   cityCenter: Coordinates;
-  query: UseQueryResult<MapPin[]>;
   linkedLocationId: string | undefined;
   size: { width: number; height: number };
   headerHeight: number;
@@ -50,6 +50,7 @@ interface PinMapProps {
 export default function PinMap({
   cityCenter,
   query,
+  pins: loadedPins,
   linkedLocationId,
   size: { width, height },
   headerHeight,
@@ -60,9 +61,10 @@ export default function PinMap({
   const { t } = useTranslation();
   const { position } = usePosition();
   const tabBarHeight = useBottomInset();
-  const pins = query.data ?? NO_PINS;
+  const pins = loadedPins ?? NO_PINS;
   const { selection, selectPin, clearSelection } = useMapSelection(pins, linkedLocationId);
-  const [groupPins, setGroupPins] = useState<MapPin[] | null>(null);
+  const [groupIds, setGroupIds] = useState<string[] | null>(null);
+  const groupPins = groupIds && pins.filter(pin => groupIds.includes(pin.id));
   const [cardSize, measureCard] = useMeasuredSize();
   const cardHeight = cardSize?.height ?? 0;
   const { targetCamera, clusteringCamera, moveCamera, trackCamera } = useMapCamera({
@@ -78,6 +80,10 @@ export default function PinMap({
   const index = useMemo(() => buildClusterIndex(pins, clusteringZoom), [pins, clusteringZoom]);
   const items = listVisibleItems(index, clusteringCamera, viewport);
 
+  if (groupPins?.length === 0) {
+    setGroupIds(null);
+  }
+
   useAutomaticFraming({
     pins: query.isPlaceholderData ? NO_PINS : pins,
     selection,
@@ -85,6 +91,8 @@ export default function PinMap({
     selectionViewport,
     moveCamera,
   });
+
+  useAndroidBack(selection !== null, clearSelection);
 
   function dismissOverlays(): void {
     Keyboard.dismiss();
@@ -96,7 +104,7 @@ export default function PinMap({
     if (item.kind === 'pin') {
       selectPin(item.pin);
     } else if (item.kind === 'group') {
-      setGroupPins(item.pins);
+      setGroupIds(item.pins.map(pin => pin.id));
     } else {
       const zoomRange = { minZoom: item.expansionZoom, maxZoom: STREET_ZOOM };
       moveCamera(() => fitPoints(item.pins, viewport, zoomRange));
@@ -141,7 +149,7 @@ export default function PinMap({
             {selection ? (
               <SelectionCard location={selection.location} onClose={clearSelection} />
             ) : (
-              <PinsStatusCard query={query} />
+              <PinsStatusCard query={query} pins={loadedPins} />
             )}
           </View>
         </View>
@@ -149,14 +157,14 @@ export default function PinMap({
       {groupPins && (
         <BottomPanel
           title={t('map.groupTitle', { count: groupPins.length })}
-          onClose={() => setGroupPins(null)}
+          onClose={() => setGroupIds(null)}
         >
           {groupPins.map(pin => (
             <PinCard
               key={pin.id}
               location={pin}
               variant="sheet"
-              onBeforeOpen={() => setGroupPins(null)}
+              onBeforeOpen={() => setGroupIds(null)}
             />
           ))}
         </BottomPanel>

@@ -1,12 +1,11 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import ThemedText from '../../components/ThemedText';
 import { useFilters } from '../../contexts/FiltersContext';
+import type { MapPins } from '../../hooks/map/useMapPins';
 import { useErrorMessages } from '../../hooks/useErrorMessages';
-import type { MapPin } from '../../shared/contract/catalog';
 import { ELEVATION } from '../../theme/elevation';
 
 interface StatusCardProps {
@@ -32,12 +31,12 @@ function StatusCard({ title, description, action }: StatusCardProps): ReactEleme
 }
 
 /** Explains why the map has no pins. Renders nothing while they load and when there are some. */
-export default function PinsStatusCard({ query }: { query: UseQueryResult<MapPin[]> }): ReactNode {
+export default function PinsStatusCard({ query, pins }: MapPins): ReactNode {
   const { t } = useTranslation();
   const { getErrorMessage } = useErrorMessages();
   const { hasActiveFilters, clearFilters } = useFilters();
 
-  if (!query.data && query.error) {
+  if (!pins && query.error && !query.isFetching) {
     return (
       <StatusCard
         title={t('map.loadFailed')}
@@ -46,7 +45,7 @@ export default function PinsStatusCard({ query }: { query: UseQueryResult<MapPin
       />
     );
   }
-  if (query.data?.length !== 0 || query.isPlaceholderData) {
+  if (pins?.length !== 0) {
     return null;
   }
   return hasActiveFilters ? (

@@ -1,12 +1,14 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import PackageX from 'lucide-react-native/icons/package-x';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import Callout from '../../components/Callout';
 import AddToCartBar from '../../components/cart/AddToCartBar';
+import DetailSkeleton from '../../components/catalog/DetailSkeleton';
 import LocationRow from '../../components/locations/LocationRow';
+import PhotoHeader from '../../components/locations/PhotoHeader';
+import PhotoTopBar from '../../components/locations/PhotoTopBar';
 import OfflineBanner from '../../components/OfflineBanner';
 import QueryFallback from '../../components/QueryFallback';
 import ScreenLayout from '../../components/ScreenLayout';
@@ -15,6 +17,7 @@ import StatusMessage from '../../components/StatusMessage';
 import TopBar from '../../components/TopBar';
 import { useCheckoutAttempt } from '../../hooks/cart/useCheckoutAttempt';
 import { useOfferQuery } from '../../hooks/catalog/useOfferQuery';
+import { useIsPhotoScrolledAway } from '../../hooks/locations/useIsPhotoScrolledAway';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
 import { getErrorBody } from '../../services/ports/RequestError';
@@ -23,11 +26,7 @@ import { isOfferOrderable } from '../../shared/rules/offer';
 import { hasWindowEnded } from '../../shared/rules/pickup-window';
 import OfferSections from './OfferSections';
 import OfferSummary from './OfferSummary';
-import OfferTopBar from './OfferTopBar';
 import PhotoGallery from './PhotoGallery';
-
-/** The scroll offset at which the text reaches the top bar on the smallest screen. */
-const OPAQUE_TOP_BAR_OFFSET = 130;
 
 interface OfferDetailProps {
   offer: CatalogOffer;
@@ -61,7 +60,7 @@ function OtherOffersButton(): ReactElement {
 function OfferDetail({ offer, isRemoved, dataUpdatedAt }: OfferDetailProps): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNow();
-  const [isScrolled, setIsScrolled] = useState(false);
+  const [isPhotoScrolledAway, trackScroll] = useIsPhotoScrolledAway();
   const isAvailable = !isRemoved && isOfferOrderable(offer, nowMs);
   // After a lost order response, the buyer's own reservation can hold the remaining stock.
   const isInCheckout = useCheckoutAttempt().attempt?.input.items.some(
@@ -82,21 +81,15 @@ function OfferDetail({ offer, isRemoved, dataUpdatedAt }: OfferDetailProps): Rea
     );
 
   return (
-    <ScreenLayout footer={footer}>
-      <OfferTopBar offer={offer} isOpaque={isScrolled} />
-      <ScrollContent
-        hasFooter
-        className="gap-0"
-        scrollEventThrottle={16}
-        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > OPAQUE_TOP_BAR_OFFSET)}
-      >
-        <PhotoGallery offer={offer} />
-        <View className="-mt-6 gap-3 rounded-t-3xl bg-background px-5 pt-5">
+    <ScreenLayout isFullBleed footer={footer}>
+      <PhotoTopBar title={offer.title} location={offer.location} isOpaque={isPhotoScrolledAway} />
+      <ScrollContent hasFooter className="" scrollEventThrottle={16} onScroll={trackScroll}>
+        <PhotoHeader photo={<PhotoGallery offer={offer} />}>
           <OfflineBanner dataUpdatedAt={dataUpdatedAt} className="m-0" />
           <OfferSummary offer={offer} isAvailable={isAvailable} nowMs={nowMs} />
           <LocationRow location={offer.location} />
           <OfferSections offer={offer} />
-        </View>
+        </PhotoHeader>
       </ScrollContent>
     </ScreenLayout>
   );
@@ -128,7 +121,7 @@ export default function OfferDetailScreen({
           <OtherOffersButton />
         </StatusMessage>
       ) : (
-        <QueryFallback query={query} />
+        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
       )}
     </ScreenLayout>
   );

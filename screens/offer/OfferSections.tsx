@@ -6,11 +6,10 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Badge from '../../components/Badge';
-import Card from '../../components/Card';
+import InfoCard from '../../components/catalog/InfoCard';
 import SectionTitle from '../../components/SectionTitle';
 import ThemedText from '../../components/ThemedText';
 import type { Offer } from '../../shared/contract/offers';
-import InfoRow from './InfoRow';
 
 const DIET_ICONS = { halal: MoonStar, vegetarian: Leaf, vegan: Sprout };
 
@@ -31,14 +30,12 @@ export default function OfferSections({ offer }: { offer: Offer }): ReactElement
     <>
       <Section title={t('offer.contents.title')}>
         {description !== '' && <ThemedText color="body">{description}</ThemedText>}
-        <Card className="mt-1 p-3">
-          <InfoRow
-            icon={Gift}
-            tone="warning"
-            title={t('offer.contents.noteTitle')}
-            description={t('offer.contents.note')}
-          />
-        </Card>
+        <InfoCard
+          icon={Gift}
+          tone="warning"
+          title={t('offer.contents.noteTitle')}
+          description={t('offer.contents.note')}
+        />
       </Section>
 
       <Section title={t('offer.dietAndAllergens')}>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Badge from '../../components/Badge';
-import Card from '../../components/Card';
+import InfoCard from '../../components/catalog/InfoCard';
 import { CATEGORY_APPEARANCE } from '../../components/categoryAppearance';
 import DiscountTag from '../../components/offers/DiscountTag';
 import OfferBadges from '../../components/offers/OfferBadges';
@@ -12,7 +12,6 @@ import ThemedText from '../../components/ThemedText';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { Offer } from '../../shared/contract/offers';
 import { isWindowOpen } from '../../shared/rules/pickup-window';
-import InfoRow from './InfoRow';
 
 interface OfferSummaryProps {
   offer: Offer;
@@ -60,14 +59,12 @@ export default function OfferSummary({
           />
         </View>
       </View>
-      <Card className="p-3">
-        <InfoRow
-          icon={Clock}
-          tone={isAvailable && isWindowOpen(offer, nowMs) ? 'success' : 'accent'}
-          title={formatter.formatPickupWindow(offer, nowMs)}
-          description={describeWindow()}
-        />
-      </Card>
+      <InfoCard
+        icon={Clock}
+        tone={isAvailable && isWindowOpen(offer, nowMs) ? 'success' : 'accent'}
+        title={formatter.formatPickupWindow(offer, nowMs)}
+        description={describeWindow()}
+      />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Photo from '../../components/Photo';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import type { Offer } from '../../shared/contract/offers';
 
 function PageIndicator({ index, total }: { index: number; total: number }): ReactElement {
@@ -27,37 +28,37 @@ function PageIndicator({ index, total }: { index: number; total: number }): Reac
   );
 }
 
+/** Fills its parent. */
 export default function PhotoGallery({ offer }: { offer: Offer }): ReactElement {
-  const [width, setWidth] = useState(0);
+  const [size, measureGallery] = useMeasuredSize();
   const [index, setIndex] = useState(0);
-  const urls = offer.photos.length > 0 ? offer.photos : [null];
+
+  function renderPhoto(url: string | undefined): ReactElement {
+    return <Photo url={url} category={offer.contentsCategory} size="full" className="flex-1" />;
+  }
+
+  if (offer.photos.length <= 1) {
+    return renderPhoto(offer.photos[0]);
+  }
   return (
-    <View
-      className="aspect-[3/2] w-full"
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-    >
-      <ScrollView
-        horizontal
-        pagingEnabled
-        bounces={false}
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) =>
-          setIndex(width > 0 ? Math.round(nativeEvent.contentOffset.x / width) : 0)
-        }
-      >
-        {urls.map((url, photoIndex) => (
-          <View key={photoIndex} style={{ width }}>
-            <Photo
-              url={url}
-              category={offer.contentsCategory}
-              size="full"
-              className="aspect-[3/2] w-full"
-            />
-          </View>
-        ))}
-      </ScrollView>
-      {urls.length > 1 && <PageIndicator index={index} total={urls.length} />}
+    <View className="flex-1" onLayout={measureGallery}>
+      {size && (
+        <ScrollView
+          horizontal
+          pagingEnabled
+          bounces={false}
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={50}
+          onScroll={event => setIndex(Math.round(event.nativeEvent.contentOffset.x / size.width))}
+        >
+          {offer.photos.map((url, photoIndex) => (
+            <View key={photoIndex} style={{ width: size.width, height: size.height }}>
+              {renderPhoto(url)}
+            </View>
+          ))}
+        </ScrollView>
+      )}
+      <PageIndicator index={index} total={offer.photos.length} />
     </View>
   );
 }

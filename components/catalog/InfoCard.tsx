@@ -3,16 +3,18 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Card from '../../components/Card';
-import Icon from '../../components/Icon';
-import ThemedText from '../../components/ThemedText';
 import { type Tone, TONES } from '../../theme/tones';
+import Card from '../Card';
+import Icon from '../Icon';
+import ThemedText from '../ThemedText';
 
 interface InfoCardProps {
   icon: LucideIcon;
   title: string;
   description?: string;
   tone?: Tone;
+  /** Gives the description the color of `tone`. */
+  isStatus?: boolean;
   onPress?: () => void;
 }
 
@@ -21,20 +23,24 @@ export default function InfoCard({
   title,
   description,
   tone = 'neutral',
+  isStatus = false,
   onPress,
 }: InfoCardProps): ReactElement {
   const { color, backgroundClassName } = TONES[tone];
   return (
     <Card className="flex-row items-center gap-3 p-3" onPress={onPress}>
       <View
-        className={clsx('h-11 w-11 items-center justify-center rounded-full', backgroundClassName)}
+        className={clsx(
+          'h-10 w-10 items-center justify-center self-start rounded-xl',
+          backgroundClassName,
+        )}
       >
         <Icon icon={icon} color={color} />
       </View>
-      <View className="flex-1">
+      <View accessible={!onPress} className="flex-1">
         <ThemedText variant="row">{title}</ThemedText>
         {description ? (
-          <ThemedText variant="caption" color={color}>
+          <ThemedText variant="caption" color={isStatus ? color : 'muted'}>
             {description}
           </ThemedText>
         ) : null}
