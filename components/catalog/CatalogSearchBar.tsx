@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useCallback, useState } from 'react';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useFilters } from '../../contexts/FiltersContext';
@@ -70,7 +70,7 @@ function FilterButton({ onPress }: { onPress: () => void }): ReactElement {
 }
 
 /** Applies its own gutters and has no background, so it can float over a map. */
-export default function CatalogSearchBar({
+function CatalogSearchBar({
   isLoading,
   hasCategoryChips = false,
 }: CatalogSearchBarProps): ReactElement {
@@ -143,3 +143,5 @@ export default function CatalogSearchBar({
     </View>
   );
 }
+
+export default memo(CatalogSearchBar);

@@ -27,16 +27,25 @@ interface OfferCardProps {
   isPreview?: boolean;
 }
 
+/** A separate component, so that a position update does not re-render the whole card. */
+function CategoryAndDistance({ offer }: { offer: CatalogOffer }): ReactElement {
+  const { t } = useTranslation();
+  const distance = useDistanceLabel(offer.location);
+  return (
+    <ThemedText variant="caption" color="muted">
+      {joinDetails(t(`common.contentsCategory.${offer.contentsCategory}`), distance)}
+    </ThemedText>
+  );
+}
+
 function OfferCard({
   offer,
   isFavorite = false,
   onFavoriteChange,
   isPreview,
 }: OfferCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const nowMs = useNow(MINUTE_MS);
-  const distance = useDistanceLabel(offer.location);
   return (
     <View>
       <Card
@@ -63,9 +72,7 @@ function OfferCard({
           <View className="mt-0.5 flex-row items-end gap-2">
             <View className="flex-1 pb-0.5">
               <PickupWindowLabel window={offer} nowMs={nowMs} />
-              <ThemedText variant="caption" color="muted">
-                {joinDetails(t(`common.contentsCategory.${offer.contentsCategory}`), distance)}
-              </ThemedText>
+              <CategoryAndDistance offer={offer} />
             </View>
             <PriceLabel
               priceKzt={offer.priceKzt}

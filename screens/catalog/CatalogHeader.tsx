@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Heart from 'lucide-react-native/icons/heart';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Icon from '../../components/Icon';
@@ -13,7 +13,7 @@ import { useLanguage } from '../../i18n/useLanguage';
 /** A longer title does not fit on one line of a 320-point screen at the display size. */
 const MAX_DISPLAY_TITLE_LENGTH = 12;
 
-export default function CatalogHeader(): ReactElement {
+function CatalogHeader(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const language = useLanguage();
@@ -43,3 +43,5 @@ export default function CatalogHeader(): ReactElement {
     </View>
   );
 }
+
+export default memo(CatalogHeader);

@@ -2,36 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Callout from '../../components/Callout';
-import CategoryChips from '../../components/catalog/CategoryChips';
-import ChipRow from '../../components/catalog/ChipRow';
-import ChoiceChip from '../../components/ChoiceChip';
 import ThemedText from '../../components/ThemedText';
-import { useFilters } from '../../contexts/FiltersContext';
 import type { OfferList } from '../../hooks/catalog/useOfferList';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import type { ContentsCategory } from '../../shared/contract/offers';
+import CategoryBar from './CategoryBar';
 import PositionHint from './PositionHint';
 import ResultsBar from './ResultsBar';
-
-function CategoryBar(): ReactElement {
-  const { t } = useTranslation();
-  const { filters, setFilters } = useFilters();
-
-  function setCategory(category: ContentsCategory[]): void {
-    setFilters({ ...filters, category });
-  }
-
-  return (
-    <ChipRow label={t('catalog.filters.category')}>
-      <ChoiceChip
-        label={t('catalog.allCategories')}
-        isSelected={filters.category === undefined}
-        onPress={() => setCategory([])}
-      />
-      <CategoryChips value={filters.category} onChange={setCategory} />
-    </ChipRow>
-  );
-}
 
 function ResultsSummary({
   list,

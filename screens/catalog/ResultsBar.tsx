@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
@@ -17,7 +17,7 @@ interface ResultsBarProps {
 }
 
 /** The number of matching offers and the sort button. */
-export default function ResultsBar({ loadedCount, hasNextPage }: ResultsBarProps): ReactElement {
+function ResultsBar({ loadedCount, hasNextPage }: ResultsBarProps): ReactElement {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
@@ -44,3 +44,5 @@ export default function ResultsBar({ loadedCount, hasNextPage }: ResultsBarProps
     </View>
   );
 }
+
+export default memo(ResultsBar);
