@@ -3,8 +3,10 @@ import { randomUUID } from 'expo-crypto';
 import { usePorts } from '../../contexts/PortsContext';
 import { getErrorBody } from '../../services/ports/RequestError';
 import { cacheKeys } from '../../services/query/cacheKeys';
+import { getServerTime } from '../../services/serverClock';
 import type { ErrorBody } from '../../shared/contract/errors';
 import type { StaffOrder } from '../../shared/contract/orders';
+import { MINUTE_MS } from '../../shared/rules/time';
 import { useStoredState } from '../useStoredState';
 
 const REJECTION_CODES = [
@@ -14,7 +16,17 @@ const REJECTION_CODES = [
   'ORDER_REFUNDED',
   'CODE_UNKNOWN',
 ] as const;
-const NO_KEYS: Record<string, string> = {};
+/** A later check of the same code is a new visit, and must not repeat an earlier success. */
+const RETRY_PERIOD_MS = 10 * MINUTE_MS;
+
+/** A request that the server has neither accepted nor rejected, as far as the app knows. */
+interface UnconfirmedCheck {
+  code: string;
+  idempotencyKey: string;
+  expiresAtMs: number;
+}
+
+const NO_CHECKS: UnconfirmedCheck[] = [];
 
 export type CodeRejection = Extract<ErrorBody, { code: (typeof REJECTION_CODES)[number] }>;
 
@@ -31,16 +43,25 @@ export function getCodeRejection(error: unknown): CodeRejection | undefined {
 export function useCodeCheckMutation(): UseMutationResult<StaffOrder, Error, string> {
   const { apiClient } = usePorts();
   const queryClient = useQueryClient();
-  const [keysByCode, setKeysByCode] = useStoredState('codeCheckKeys', NO_KEYS);
+  const [unconfirmedChecks, setUnconfirmedChecks] = useStoredState(
+    'unconfirmedCodeChecks',
+    NO_CHECKS,
+  );
   return useMutation({
     mutationFn: code => {
-      const idempotencyKey = keysByCode[code] ?? randomUUID();
-      setKeysByCode(keys => ({ ...keys, [code]: idempotencyKey }));
+      const nowMs = getServerTime();
+      const recentChecks = unconfirmedChecks.filter(check => nowMs < check.expiresAtMs);
+      const idempotencyKey =
+        recentChecks.find(check => check.code === code)?.idempotencyKey ?? randomUUID();
+      setUnconfirmedChecks([
+        ...recentChecks.filter(check => check.code !== code),
+        { code, idempotencyKey, expiresAtMs: nowMs + RETRY_PERIOD_MS },
+      ]);
       return apiClient.checkPickupCode({ code }, idempotencyKey);
     },
     onSettled: (_order, error, code) => {
       if (!error || getCodeRejection(error)) {
-        setKeysByCode(({ [code]: _usedKey, ...otherKeys }) => otherKeys);
+        setUnconfirmedChecks(checks => checks.filter(check => check.code !== code));
       }
       void queryClient.invalidateQueries({ queryKey: cacheKeys.staff.orders });
       void queryClient.invalidateQueries({ queryKey: cacheKeys.staff.summary });

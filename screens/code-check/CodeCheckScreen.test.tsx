@@ -1,8 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { RequestError } from '../../services/ports/RequestError';
+import { toAlmatyTime } from '../../test/setup/api-driver';
 import { buildOrder, buildUser } from '../../test/setup/builders';
 import { buildRequestError } from '../../test/setup/fakes/fakeApiClient';
 import { createFakePorts } from '../../test/setup/fakes/fakePorts';
 import { advanceTime, renderApp } from '../../test/setup/renderApp';
+import { pressButton } from '../../test/setup/userActions';
 
 async function renderCodeCheck(renderScanner = () => null) {
   const ports = {
@@ -12,11 +16,6 @@ async function renderCodeCheck(renderScanner = () => null) {
   ports.apiClient.checkPickupCode.mockResolvedValue(buildOrder({ status: 'collected' }));
   await renderApp(ports, '/staff/code-check');
   return ports;
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(10);
 }
 
 async function typeDigits(digits) {
@@ -70,6 +69,42 @@ test.each([
   expect(screen.getByText('Hand over 1 box')).toBeVisible();
 });
 
+describe('after a check times out at 12:00', () => {
+  let checkPickupCode;
+
+  function countIdempotencyKeys() {
+    return new Set(checkPickupCode.mock.calls.map(([, idempotencyKey]) => idempotencyKey)).size;
+  }
+
+  beforeEach(async () => {
+    ({ checkPickupCode } = (await renderCodeCheck()).apiClient);
+    checkPickupCode.mockRejectedValueOnce(new RequestError('timeout'));
+    await typeDigits('012345');
+  });
+
+  test.each([
+    ['012345', '12:09:59', 1],
+    ['012345', '12:10:01', 2],
+    ['999999', '12:00:30', 2],
+  ])('checking %s at %s makes %i distinct idempotency keys', async (code, time, expectedCount) => {
+    await pressButton('Check another code');
+    jest.setSystemTime(new Date(toAlmatyTime(time)));
+
+    await typeDigits(code);
+
+    expect(countIdempotencyKeys()).toBe(expectedCount);
+  });
+
+  test('a retry shows its result in the same modal', async () => {
+    const modal = screen.UNSAFE_getByType(Modal).instance;
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('Hand over 1 box')).toBeVisible();
+    expect(screen.UNSAFE_getByType(Modal).instance).toBe(modal);
+  });
+});
+
 describe('scanning', () => {
   let ports;
 
@@ -89,6 +124,16 @@ describe('scanning', () => {
       await sendFrame(ports, '012345');
     }
     await pressButton('Next buyer');
+    await sendFrame(ports, '012345');
+
+    expect(listCheckedCodes(ports)).toEqual(['012345']);
+  });
+
+  test('ignores a code that returns to the view as its result is closed', async () => {
+    await sendFrame(ports, '012345');
+    await advanceTime(8000);
+    await pressButton('Next customer');
+
     await sendFrame(ports, '012345');
 
     expect(listCheckedCodes(ports)).toEqual(['012345']);

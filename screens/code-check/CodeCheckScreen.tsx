@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Grip from 'lucide-react-native/icons/grip';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactElement, useState } from 'react';
@@ -10,14 +11,11 @@ import ScrollContent from '../../components/ScrollContent';
 import NoLocationMessage from '../../components/staff/NoLocationMessage';
 import TabTitle from '../../components/TabTitle';
 import ThemedText from '../../components/ThemedText';
-import { getCodeRejection } from '../../hooks/staff/useCodeCheckMutation';
 import { useStaffLocationQuery } from '../../hooks/staff/useStaffLocationQuery';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { PICKUP_CODE_LENGTH } from '../../shared/rules/limits';
-import AcceptedResult from './AcceptedResult';
-import FailedResult from './FailedResult';
 import Keypad from './Keypad';
-import RejectedResult from './RejectedResult';
+import ResultModal from './ResultModal';
 import ScannerPanel from './ScannerPanel';
 import { useCodeCheck } from './useCodeCheck';
 
@@ -45,24 +43,11 @@ function TypedCode({ digits }: { digits: string }): ReactElement {
 function CodeCheckContent(): ReactElement {
   const { t } = useTranslation();
   const [isScanning, setIsScanning] = useState(false);
-  const { digits, mutation, changeDigits, handleScan, closeResult } = useCodeCheck();
+  // Tabs stay mounted, and the result modal must not open over another screen's modal.
+  const isFocused = useIsFocused();
+  const { digits, isChecking, result, checkCode, changeDigits, handleScan, closeResult } =
+    useCodeCheck();
   const switchLabel = t(isScanning ? 'codeCheck.typeCode' : 'codeCheck.scanCode');
-
-  function renderResult(): ReactElement | null {
-    if (mutation.isSuccess) {
-      return <AcceptedResult order={mutation.data} onClose={closeResult} />;
-    }
-    if (!mutation.isError) {
-      return null;
-    }
-    const { error, variables: code } = mutation;
-    const rejection = getCodeRejection(error);
-    return rejection ? (
-      <RejectedResult code={code} rejection={rejection} onClose={closeResult} />
-    ) : (
-      <FailedResult error={error} onRetry={() => mutation.mutate(code)} onClose={closeResult} />
-    );
-  }
 
   return (
     <>
@@ -72,17 +57,24 @@ function CodeCheckContent(): ReactElement {
         ) : (
           <>
             <TypedCode digits={digits} />
-            <Keypad digits={digits} disabled={mutation.isPending} onChange={changeDigits} />
+            <Keypad digits={digits} disabled={isChecking} onChange={changeDigits} />
           </>
         )}
         <ActionButton
-          label={mutation.isPending ? t('codeCheck.checking') : switchLabel}
+          label={isChecking ? t('codeCheck.checking') : switchLabel}
           icon={isScanning ? Grip : ScanLine}
-          isLoading={mutation.isPending}
+          isLoading={isChecking}
           onPress={() => setIsScanning(!isScanning)}
         />
       </ScrollContent>
-      {renderResult()}
+      {result && isFocused && (
+        <ResultModal
+          result={result}
+          isRetrying={isChecking}
+          onRetry={checkCode}
+          onClose={closeResult}
+        />
+      )}
     </>
   );
 }

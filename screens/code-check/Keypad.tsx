@@ -62,7 +62,7 @@ export default function Keypad({ digits, onChange, disabled }: KeypadProps): Rea
         disabled={disabled}
         onPress={() => onChange(digits + digit)}
       >
-        <ThemedText variant="display" maxFontSizeMultiplier={1.3}>
+        <ThemedText variant="numberDisplay" maxFontSizeMultiplier={1}>
           {digit}
         </ThemedText>
       </Key>

@@ -9,6 +9,7 @@ import Icon from '../../components/Icon';
 import StatusMessage from '../../components/StatusMessage';
 import ThemedText from '../../components/ThemedText';
 import { usePorts } from '../../contexts/PortsContext';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScannerError } from '../../services/ports/CodeScanner';
 
 function ScannerErrorMessage({ error }: { error: ScannerError }): ReactElement {
@@ -46,6 +47,7 @@ interface ScannerPanelProps {
 export default function ScannerPanel({ onScan }: ScannerPanelProps): ReactElement {
   const { t } = useTranslation();
   const { CodeScanner } = usePorts();
+  const isOffline = useIsOffline();
   // Tabs stay mounted, so the camera must be released explicitly.
   const isFocused = useIsFocused();
   return (
@@ -59,7 +61,7 @@ export default function ScannerPanel({ onScan }: ScannerPanelProps): ReactElemen
             <Icon icon={Scan} size={230} color="onFeature" strokeWidth={0.4} />
             <View className="rounded-field bg-black/60 px-3.5 py-2">
               <ThemedText variant="label" color="onFeature" className="text-center">
-                {t('codeCheck.scanner.hint')}
+                {t(isOffline ? 'codeCheck.offline' : 'codeCheck.scanner.hint')}
               </ThemedText>
             </View>
           </View>

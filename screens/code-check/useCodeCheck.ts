@@ -1,4 +1,3 @@
-import type { UseMutationResult } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCodeCheckMutation } from '../../hooks/staff/useCodeCheckMutation';
@@ -11,9 +10,16 @@ import { ScanDeduplicator } from '../../utils/ScanDeduplicator';
 
 const PICKUP_CODE_PATTERN = new RegExp(`^\\d{${PICKUP_CODE_LENGTH}}$`);
 
+export type CodeCheckResult =
+  | { status: 'success'; code: string; order: StaffOrder }
+  | { status: 'error'; code: string; error: Error };
+
 interface CodeCheck {
   digits: string;
-  mutation: UseMutationResult<StaffOrder, Error, string>;
+  isChecking: boolean;
+  /** Kept during a retry. */
+  result: CodeCheckResult | null;
+  checkCode: (code: string) => void;
   /** Checks the code as soon as it is complete. */
   changeDigits: (digits: string) => void;
   handleScan: (value: string) => void;
@@ -24,13 +30,17 @@ export function useCodeCheck(): CodeCheck {
   const { t } = useTranslation();
   const mutation = useCodeCheckMutation();
   const [digits, setDigits] = useState('');
+  const [result, setResult] = useState<CodeCheckResult | null>(null);
   const [deduplicator] = useState(() => new ScanDeduplicator());
   // True from the request until its result is closed. A ref, because frames arrive between renders.
   const isBusyRef = useRef(false);
 
   function checkCode(code: string): void {
     isBusyRef.current = true;
-    mutation.mutate(code);
+    mutation.mutate(code, {
+      onSuccess: order => setResult({ status: 'success', code, order }),
+      onError: error => setResult({ status: 'error', code, error }),
+    });
   }
 
   function changeDigits(newDigits: string): void {
@@ -44,17 +54,17 @@ export function useCodeCheck(): CodeCheck {
   }
 
   function handleScan(value: string): void {
+    const code = normalizeDigitCode(value);
     const nowMs = getServerTime();
-    if (deduplicator.isDuplicate(value, nowMs)) {
+    if (deduplicator.isDuplicate(code, nowMs)) {
       // Keeps the code ignored for as long as it stays in front of the camera.
-      deduplicator.markHandled(value, nowMs);
+      deduplicator.markHandled(code, nowMs);
       return;
     }
     if (isBusyRef.current) {
       return;
     }
-    deduplicator.markHandled(value, nowMs);
-    const code = normalizeDigitCode(value);
+    deduplicator.markHandled(code, nowMs);
     if (PICKUP_CODE_PATTERN.test(code)) {
       checkCode(code);
     } else {
@@ -63,10 +73,23 @@ export function useCodeCheck(): CodeCheck {
   }
 
   function closeResult(): void {
+    if (!result || mutation.isPending) {
+      return;
+    }
+    // The camera often returns to the same buyer's screen after the staff have fetched the box.
+    deduplicator.markHandled(result.code, getServerTime());
     isBusyRef.current = false;
     setDigits('');
-    mutation.reset();
+    setResult(null);
   }
 
-  return { digits, mutation, changeDigits, handleScan, closeResult };
+  return {
+    digits,
+    isChecking: mutation.isPending,
+    result,
+    checkCode,
+    changeDigits,
+    handleScan,
+    closeResult,
+  };
 }

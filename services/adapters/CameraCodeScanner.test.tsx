@@ -87,3 +87,11 @@ test('reports a camera session error', () => {
 
   expect(screen.getByText('cameraUnavailable')).toBeVisible();
 });
+
+test('keeps scanning after a frame error', () => {
+  renderScanner();
+
+  act(() => useBarcodeScannerOutput.mock.lastCall[0].onError(new Error('Frame has no image')));
+
+  expect(screen.queryByText('cameraUnavailable')).toBeNull();
+});

@@ -31,7 +31,8 @@ function ScanningCamera({ onScan, renderError, children }: CodeScannerProps): Re
         }
       }
     },
-    onError: () => setHasFailed(true),
+    // Reports one frame that could not be analysed. The library continues with the next frame.
+    onError: () => undefined,
   });
 
   if (!device || hasFailed) {

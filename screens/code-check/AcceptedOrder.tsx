@@ -1,32 +1,15 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import ActionButton from '../../components/ActionButton';
 import Card from '../../components/Card';
 import Photo from '../../components/Photo';
 import ThemedText from '../../components/ThemedText';
 import type { StaffOrder } from '../../shared/contract/orders';
-import { countBoxes } from '../../shared/rules/pricing';
-import ResultLayout from './ResultLayout';
 
-interface AcceptedResultProps {
-  order: StaffOrder;
-  onClose: () => void;
-}
-
-export default function AcceptedResult({ order, onClose }: AcceptedResultProps): ReactElement {
+export default function AcceptedOrder({ order }: { order: StaffOrder }): ReactElement {
   const { t } = useTranslation();
   return (
-    <ResultLayout
-      tone="success"
-      icon={Check}
-      title={t('codeCheck.accepted.title', { count: countBoxes(order.items) })}
-      onClose={onClose}
-      actions={
-        <ActionButton label={t('codeCheck.accepted.next')} variant="dark" onPress={onClose} />
-      }
-    >
+    <>
       {order.items.map(item => (
         <Card key={item.offerId} className="flex-row items-center gap-3.5 p-3.5">
           <Photo
@@ -50,6 +33,6 @@ export default function AcceptedResult({ order, onClose }: AcceptedResultProps):
           {t('codeCheck.accepted.description')}
         </ThemedText>
       </View>
-    </ResultLayout>
+    </>
   );
 }

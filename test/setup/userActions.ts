@@ -1,0 +1,12 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime } from './renderApp';
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(10);
+}
+
+export async function typeText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(10);
+}
