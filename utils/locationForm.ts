@@ -3,6 +3,7 @@ import type { FieldErrors } from '../shared/contract/errors';
 import type { LocationCategory, LocationDetail, LocationInput } from '../shared/contract/locations';
 import { validateLocation } from '../shared/rules/location';
 import { normalizeLine, normalizeText } from '../shared/rules/text';
+import { buildPhotoSelection, type PhotoSelection, validatePhotoSelection } from './photoSelection';
 
 export interface LocationFormValues {
   name: string;
@@ -11,7 +12,7 @@ export interface LocationFormValues {
   address: string;
   /** Null until the pin is confirmed for the current address. */
   point: Coordinates | null;
-  photoUrl: string | null;
+  photos: PhotoSelection;
   pickupNote: string;
 }
 
@@ -22,14 +23,15 @@ export function buildEmptyLocationValues(cityId: string): LocationFormValues {
     cityId,
     address: '',
     point: null,
-    photoUrl: null,
+    photos: buildPhotoSelection(),
     pickupNote: '',
   };
 }
 
 export function toLocationValues(location: LocationDetail): LocationFormValues {
   const { name, category, cityId, address, lat, lon, photoUrl, pickupNote } = location;
-  return { name, category, cityId, address, point: { lat, lon }, photoUrl, pickupNote };
+  const photos = buildPhotoSelection(photoUrl ? [photoUrl] : []);
+  return { name, category, cityId, address, point: { lat, lon }, photos, pickupNote };
 }
 
 /** A missing point becomes NaN coordinates, which `validateLocationValues` rejects. */
@@ -41,7 +43,7 @@ export function toLocationInput(values: LocationFormValues): Required<LocationIn
     address: normalizeLine(values.address),
     lat: values.point?.lat ?? NaN,
     lon: values.point?.lon ?? NaN,
-    photoUrl: values.photoUrl,
+    photoUrl: values.photos.urls[0] ?? null,
     pickupNote: normalizeText(values.pickupNote),
   };
 }
@@ -53,7 +55,10 @@ export function validateLocationValues(
 ): FieldErrors<LocationInput> {
   const input = toLocationInput(values);
   // A deactivated city is not in the city list, so only the server can check the distance to it.
-  const errors = validateLocation(input, cityCenter ?? input);
+  const errors = {
+    ...validateLocation(input, cityCenter ?? input),
+    photoUrl: validatePhotoSelection(values.photos),
+  };
   if (values.point) {
     return errors;
   }

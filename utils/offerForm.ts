@@ -8,6 +8,7 @@ import { hasWindowEnded } from '../shared/rules/pickup-window';
 import { normalizeLine, normalizeText } from '../shared/rules/text';
 import { validateInteger } from '../shared/rules/validation';
 import { parseAmount } from './parseAmount';
+import { buildPhotoSelection, type PhotoSelection, validatePhotoSelection } from './photoSelection';
 import { getSoldCount, getStockRange } from './staffOffers';
 import { buildDefaultWindow, getNextWindow } from './windowSelection';
 
@@ -19,7 +20,7 @@ const DEFAULT_CONTENTS_CATEGORIES: Record<LocationCategory, ContentsCategory> = 
 
 /** Numbers are kept as typed. */
 export interface OfferFormValues {
-  photos: string[];
+  photos: PhotoSelection;
   title: string;
   contentsCategory: ContentsCategory;
   priceKzt: string;
@@ -34,7 +35,7 @@ export interface OfferFormValues {
 
 export function buildEmptyOfferValues(location: LocationDetail, nowMs: number): OfferFormValues {
   return {
-    photos: [],
+    photos: buildPhotoSelection(),
     title: '',
     contentsCategory: DEFAULT_CONTENTS_CATEGORIES[location.category],
     priceKzt: '',
@@ -50,7 +51,7 @@ export function buildEmptyOfferValues(location: LocationDetail, nowMs: number): 
 
 export function toOfferValues(offer: Offer): OfferFormValues {
   return {
-    photos: offer.photos,
+    photos: buildPhotoSelection(offer.photos),
     title: offer.title,
     contentsCategory: offer.contentsCategory,
     priceKzt: String(offer.priceKzt),
@@ -69,10 +70,27 @@ export function copyOfferValues(source: Offer): OfferFormValues {
   return toOfferValues({ ...source, stockTotal: Math.max(source.stockTotal, OFFER_STOCK.min) });
 }
 
-/** Moves a window that has ended to its next occurrence. */
-export function renewEndedWindow(values: OfferFormValues, nowMs: number): OfferFormValues {
-  return hasWindowEnded(values.window, nowMs)
-    ? { ...values, window: getNextWindow(values.window, nowMs) }
+/** Replaces a window that has ended. A published offer must not move to another day by itself. */
+export function renewEndedWindow(
+  values: OfferFormValues,
+  nowMs: number,
+  savedOffer: Offer | null,
+): OfferFormValues {
+  if (!hasWindowEnded(values.window, nowMs)) {
+    return values;
+  }
+  const isPublished = savedOffer !== null && savedOffer.status !== 'draft';
+  const window = isPublished
+    ? toOfferValues(savedOffer).window
+    : getNextWindow(values.window, nowMs);
+  return { ...values, window };
+}
+
+/** A copy whose window extends that of `source` sells the same food, so only its unsold boxes. */
+export function excludeSoldStock(values: OfferFormValues, source: Offer): OfferFormValues {
+  const extendsSource = Date.parse(values.window.pickupStart) < Date.parse(source.pickupEnd);
+  return extendsSource && getSoldCount(source) > 0
+    ? { ...values, stockTotal: String(source.stockRemaining) }
     : values;
 }
 
@@ -84,7 +102,7 @@ export function parseStock(text: string): number {
 /** A number that cannot be parsed becomes NaN, which `validateOfferValues` rejects. */
 export function toOfferInput(values: OfferFormValues): Required<OfferInput> {
   return {
-    photos: values.photos,
+    photos: values.photos.urls,
     title: normalizeLine(values.title),
     contentsCategory: values.contentsCategory,
     priceKzt: parseAmount(values.priceKzt).amountKzt ?? NaN,
@@ -108,6 +126,7 @@ export function validateOfferValues(
   const soldCount = savedOffer ? getSoldCount(savedOffer) : 0;
   return {
     ...errors,
+    photos: validatePhotoSelection(values.photos) ?? errors.photos,
     priceKzt: parseAmount(values.priceKzt).error ?? errors.priceKzt,
     originalPriceKzt: parseAmount(values.originalPriceKzt).error ?? errors.originalPriceKzt,
     stockTotal:

@@ -32,3 +32,9 @@ test('an offer that has been repeated is not repeatable again', () => {
     repeatableOffers: [],
   });
 });
+
+test("an old draft with the same title does not hide yesterday's offer", () => {
+  const offers = [buildPastOffer(-1), { ...buildPastOffer(-9), status: 'draft' }];
+
+  expect(groupStaffOffers(offers, NOW_MS).repeatableOffers).toEqual([offers[0]]);
+});

@@ -9,7 +9,7 @@ const DAY_PART_MINUTES = 6 * 60;
 interface StaffOfferGroups {
   /** Ordered by pickup start, with drafts last. */
   currentOffers: Offer[];
-  /** The latest expired offer for each title and part of the day that has no current offer. */
+  /** The latest expired offer for each title and part of the day that has no upcoming offer. */
   repeatableOffers: Offer[];
 }
 
@@ -44,10 +44,11 @@ export function groupStaffOffers(offers: Offer[], nowMs: number): StaffOfferGrou
   const currentOffers = offers
     .filter(offer => !isOfferExpired(offer, nowMs))
     .sort(compareCurrentOffers);
-  const seenKeys = new Set(currentOffers.map(getRepeatKey));
+  const upcomingOffers = currentOffers.filter(offer => !hasWindowEnded(offer, nowMs));
+  const seenKeys = new Set(upcomingOffers.map(getRepeatKey));
   const repeatableOffers: Offer[] = [];
   for (const offer of offers) {
-    if (!seenKeys.has(getRepeatKey(offer))) {
+    if (isOfferExpired(offer, nowMs) && !seenKeys.has(getRepeatKey(offer))) {
       seenKeys.add(getRepeatKey(offer));
       repeatableOffers.push(offer);
     }

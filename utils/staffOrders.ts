@@ -1,11 +1,10 @@
-import type { PickupDay } from '../shared/contract/catalog';
 import type { ZonedPickupWindow } from '../shared/contract/common';
 import type { StaffOrder } from '../shared/contract/orders';
 import { countBoxes } from '../shared/rules/pricing';
-import { getLocalDayDifference } from '../shared/rules/time';
+import { getLocalDayStart } from '../shared/rules/time';
 
 export type StaffOrderListRow =
-  | { type: 'day'; key: string; day: PickupDay }
+  | { type: 'day'; key: string; window: ZonedPickupWindow }
   | { type: 'window'; key: string; window: ZonedPickupWindow; boxesToPack: number }
   | { type: 'order'; key: string; order: StaffOrder };
 
@@ -15,43 +14,62 @@ export interface StaffOrderEvent {
   order: StaffOrder;
 }
 
-function getWindowKey(order: StaffOrder): string {
-  return `${order.pickupStart}/${order.pickupEnd}`;
+interface WindowGroup {
+  window: ZonedPickupWindow;
+  orders: StaffOrder[];
+}
+
+function getWindowKey({ pickupStart, pickupEnd }: ZonedPickupWindow): string {
+  return `${pickupStart}/${pickupEnd}`;
+}
+
+function getDayStart({ pickupStart, utcOffsetMinutes }: ZonedPickupWindow): number {
+  return getLocalDayStart(Date.parse(pickupStart), utcOffsetMinutes);
+}
+
+function isAwaitingPickup(order: StaffOrder): boolean {
+  return order.status === 'paid';
 }
 
 function compareOrders(left: StaffOrder, right: StaffOrder): number {
   return (
-    Date.parse(left.pickupStart) - Date.parse(right.pickupStart) ||
-    Date.parse(left.pickupEnd) - Date.parse(right.pickupEnd) ||
-    Number(right.status === 'paid') - Number(left.status === 'paid') ||
-    left.number - right.number
+    Number(isAwaitingPickup(right)) - Number(isAwaitingPickup(left)) || left.number - right.number
   );
 }
 
-/** Groups orders by day and window. Within a window, orders that await pickup come first. */
-export function buildStaffOrderRows(orders: StaffOrder[], nowMs: number): StaffOrderListRow[] {
-  const rows: StaffOrderListRow[] = [];
-  let currentDay: PickupDay | undefined;
-  let windowRow: Extract<StaffOrderListRow, { type: 'window' }> | undefined;
+function compareGroups(left: WindowGroup, right: WindowGroup): number {
+  return (
+    getDayStart(left.window) - getDayStart(right.window) ||
+    Number(right.orders.some(isAwaitingPickup)) - Number(left.orders.some(isAwaitingPickup)) ||
+    Date.parse(left.window.pickupStart) - Date.parse(right.window.pickupStart) ||
+    Date.parse(left.window.pickupEnd) - Date.parse(right.window.pickupEnd)
+  );
+}
+
+function groupByWindow(orders: StaffOrder[]): WindowGroup[] {
+  const groups = new Map<string, WindowGroup>();
   for (const order of [...orders].sort(compareOrders)) {
-    const dayOffset = getLocalDayDifference(
-      Date.parse(order.pickupStart),
-      nowMs,
-      order.utcOffsetMinutes,
-    );
-    const day = dayOffset > 0 ? 'tomorrow' : 'today';
-    if (day !== currentDay) {
-      currentDay = day;
-      rows.push({ type: 'day', key: day, day });
+    const group = groups.get(getWindowKey(order)) ?? { window: order, orders: [] };
+    group.orders.push(order);
+    groups.set(getWindowKey(order), group);
+  }
+  return [...groups.values()].sort(compareGroups);
+}
+
+/** Groups orders by start day and window. Within a day, whatever awaits pickup comes first. */
+export function buildStaffOrderRows(allOrders: StaffOrder[]): StaffOrderListRow[] {
+  const rows: StaffOrderListRow[] = [];
+  let dayStartMs: number | undefined;
+  for (const { window, orders } of groupByWindow(allOrders)) {
+    if (getDayStart(window) !== dayStartMs) {
+      dayStartMs = getDayStart(window);
+      rows.push({ type: 'day', key: String(dayStartMs), window });
     }
-    if (windowRow?.key !== getWindowKey(order)) {
-      windowRow = { type: 'window', key: getWindowKey(order), window: order, boxesToPack: 0 };
-      rows.push(windowRow);
+    const boxesToPack = countBoxes(orders.filter(isAwaitingPickup).flatMap(order => order.items));
+    rows.push({ type: 'window', key: getWindowKey(window), window, boxesToPack });
+    for (const order of orders) {
+      rows.push({ type: 'order', key: order.id, order });
     }
-    if (order.status === 'paid') {
-      windowRow.boxesToPack += countBoxes(order.items);
-    }
-    rows.push({ type: 'order', key: order.id, order });
   }
   return rows;
 }

@@ -43,8 +43,19 @@ test.each([
 });
 
 test('changing the start keeps the duration', () => {
-  expect(setStartTime(buildWindow('19:00', '20:30'), 23 * 60, UTC_OFFSET_MINUTES)).toEqual(
-    buildWindow('23:00', '00:30', 0, 1),
+  expect(
+    setStartTime(buildWindow('19:00', '20:30'), 23 * 60, toTimeMs('12:00'), UTC_OFFSET_MINUTES),
+  ).toEqual(buildWindow('23:00', '00:30', 0, 1));
+});
+
+test.each([
+  [30, buildWindow('00:30', '01:30')],
+  [23 * 60 + 30, buildWindow('23:30', '00:30', -1, 0)],
+])('at 00:10 moves the start of an open window to minute %i', (minuteOfDay, expected) => {
+  const window = buildWindow('23:40', '00:40', -1, 0);
+
+  expect(setStartTime(window, minuteOfDay, toTimeMs('00:10'), UTC_OFFSET_MINUTES)).toEqual(
+    expected,
   );
 });
 

@@ -1,4 +1,5 @@
 import type { PickupWindow } from '../shared/contract/common';
+import { hasWindowEnded } from '../shared/rules/pickup-window';
 import {
   DAY_MS,
   getLocalDayDifference,
@@ -72,14 +73,18 @@ export function setStartDay(
   return shiftWindow(window, (dayOffset - currentOffset) * DAY_MS);
 }
 
-/** Keeps the start day and the duration. */
+/** Keeps the duration and the start day, but does not leave an ended window on yesterday. */
 export function setStartTime(
   window: PickupWindow,
   minuteOfDay: number,
+  nowMs: number,
   utcOffsetMinutes: number,
 ): PickupWindow {
   const shiftMinutes = minuteOfDay - getMinuteOfDay(window.pickupStart, utcOffsetMinutes);
-  return shiftWindow(window, shiftMinutes * MINUTE_MS);
+  const shiftedWindow = shiftWindow(window, shiftMinutes * MINUTE_MS);
+  return hasWindowEnded(shiftedWindow, nowMs)
+    ? setStartDay(shiftedWindow, 0, nowMs, utcOffsetMinutes)
+    : shiftedWindow;
 }
 
 /** An end time before the start time is on the next day. */

@@ -5,7 +5,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import type { PhotoUploadQueue, QueuedPhoto } from '../../hooks/photos/usePhotoUploadQueue';
+import type { PhotoUploadQueue } from '../../hooks/photos/usePhotoUploadQueue';
+import type { QueuedPhoto } from '../../utils/photoSelection';
 import Badge from '../Badge';
 import type { Category } from '../categoryAppearance';
 import Icon from '../Icon';
@@ -91,7 +92,7 @@ export function QueuedTile({ photo, position, queue }: QueuedTileProps): ReactEl
           style={StyleSheet.absoluteFill}
         />
       </View>
-      {photo.error ? (
+      {queue.getError(photo) ? (
         <Pressable
           role="button"
           aria-label={t('photos.retry', { position })}

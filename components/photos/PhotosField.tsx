@@ -1,8 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import type { PhotoUploadQueue } from '../../hooks/photos/usePhotoUploadQueue';
+import {
+  type PhotoSelectionSetter,
+  usePhotoUploadQueue,
+} from '../../hooks/photos/usePhotoUploadQueue';
 import { useErrorMessages } from '../../hooks/useErrorMessages';
+import type { PhotoPurpose } from '../../shared/contract/photos';
+import type { PhotoSelection } from '../../utils/photoSelection';
 import type { Category } from '../categoryAppearance';
 import FormGroup from '../FormGroup';
 import PhotoSourceSheet from './PhotoSourceSheet';
@@ -11,12 +16,11 @@ import { AddPhotoTile, QueuedTile, UploadedTile } from './PhotoTiles';
 interface PhotosFieldProps {
   label: string;
   hint?: string;
-  /** The uploaded photos. The first is the cover. */
-  urls: string[];
-  onChange: (urls: string[]) => void;
+  purpose: PhotoPurpose;
+  value: PhotoSelection;
+  onChange: PhotoSelectionSetter;
   maxCount: number;
   category: Category;
-  queue: PhotoUploadQueue;
   /** Set after a submit was rejected because of unfinished uploads. */
   isBlockingSubmit: boolean;
 }
@@ -24,27 +28,31 @@ interface PhotosFieldProps {
 export default function PhotosField({
   label,
   hint,
-  urls,
+  purpose,
+  value,
   onChange,
   maxCount,
   category,
-  queue,
   isBlockingSubmit,
 }: PhotosFieldProps): ReactElement {
   const { t } = useTranslation();
   const { getErrorMessage } = useErrorMessages();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { urls, queuedPhotos } = value;
+  const queue = usePhotoUploadQueue(purpose, queuedPhotos, onChange);
   const hasCoverChoice = urls.length > 1;
   const tileClassName = maxCount === 1 ? 'min-h-36 flex-1' : 'min-h-24 flex-1';
 
   function getQueueErrorMessage(): string | undefined {
-    const failedPhoto = queue.queuedPhotos.find(photo => photo.error);
-    if (failedPhoto) {
-      return getErrorMessage(failedPhoto.error);
+    const uploadError = queuedPhotos.map(queue.getError).find(Boolean);
+    if (uploadError) {
+      return getErrorMessage(uploadError);
     }
-    return isBlockingSubmit && queue.queuedPhotos.length > 0
-      ? t('photos.stillUploading')
-      : undefined;
+    return isBlockingSubmit && queuedPhotos.length > 0 ? t('photos.stillUploading') : undefined;
+  }
+
+  function setUrls(newUrls: string[]): void {
+    onChange(current => ({ ...current, urls: newUrls }));
   }
 
   function openSheet(): void {
@@ -67,18 +75,18 @@ export default function PhotosField({
                 url={url}
                 category={category}
                 position={index + 1}
-                onRemove={() => onChange(otherUrls)}
-                onSelectCover={hasCoverChoice ? () => onChange([url, ...otherUrls]) : undefined}
+                onRemove={() => setUrls(otherUrls)}
+                onSelectCover={hasCoverChoice ? () => setUrls([url, ...otherUrls]) : undefined}
               />
             </View>
           );
         })}
-        {queue.queuedPhotos.map((photo, index) => (
+        {queuedPhotos.map((photo, index) => (
           <View key={photo.id} className={tileClassName}>
             <QueuedTile photo={photo} position={urls.length + index + 1} queue={queue} />
           </View>
         ))}
-        {urls.length + queue.queuedPhotos.length < maxCount && (
+        {urls.length + queuedPhotos.length < maxCount && (
           <View className={tileClassName}>
             <AddPhotoTile onPress={openSheet} />
           </View>

@@ -3,16 +3,24 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { getErrorBody } from '../../services/ports/RequestError';
 import type { FieldError } from '../../shared/contract/errors';
-import { getChangedFields } from '../../utils/getChangedFields';
+import { getChangedFields, hasChangedFields } from '../../utils/changedFields';
 import { useStoredState } from '../useStoredState';
 
 type ErrorsByField<Field extends string> = Partial<Record<Field, FieldError>>;
 type SubmitHandler<Values> = (values: Values) => Promise<void> | void;
 
+interface StoredDraft<Values> {
+  /** The values that the user started from. */
+  baseValues: Values;
+  values: Values;
+}
+
 interface DraftFormOptions<Values, Field extends string> {
   storageKey: string;
   /** The values before any edit. Read on the first render only. */
   baseValues: Values;
+  /** Set when `baseValues` are defaults. Unlike a saved value, a default never replaces a draft's. */
+  isNewRecord?: boolean;
   /** The API's field names, in screen order. */
   fields: readonly Field[];
   validateValues: (values: Values) => ErrorsByField<Field>;
@@ -24,13 +32,19 @@ interface DraftFormOptions<Values, Field extends string> {
 
 export interface DraftForm<Values, Field extends string> {
   values: Values;
+  /** The fields that differ from `baseValues`. */
+  changedValues: Partial<Values>;
   isSubmitting: boolean;
   isDraftRestored: boolean;
   submitError: unknown;
   /** The first invalid field. A new object for each rejected submit. */
   scrollTarget: { field: Field } | null;
-  scrollToField: (field: Field) => void;
   changeValues: (changes: Partial<Values>) => void;
+  /** Passes the latest value to `update`, so it is safe in an asynchronous callback. */
+  updateValue: <Name extends keyof Values>(
+    name: Name,
+    update: (value: Values[Name]) => Values[Name],
+  ) => void;
   /** Shows the field's error without waiting for a submit. */
   touchField: (field: Field) => void;
   getFieldError: (field: Field) => FieldError | undefined;
@@ -48,7 +62,17 @@ function toFormikErrors<Values>(errors: ErrorsByField<string>): FormikErrors<Val
   ) as FormikErrors<Values>;
 }
 
-/** A Formik form that stores its changed fields until `deleteDraft` or `resetForm`. */
+/** A field that was saved after the draft was written keeps its saved value. */
+function restoreValues<Values extends object>(
+  draft: StoredDraft<Values>,
+  { baseValues, isNewRecord }: DraftFormOptions<Values, string>,
+): Values {
+  return isNewRecord
+    ? draft.values
+    : { ...draft.values, ...getChangedFields(draft.baseValues, baseValues) };
+}
+
+/** A Formik form that stores its values until `deleteDraft` or `resetForm`. */
 export function useDraftForm<Values extends object, Field extends string>(
   options: DraftFormOptions<Values, Field>,
 ): DraftForm<Values, Field> {
@@ -58,9 +82,13 @@ export function useDraftForm<Values extends object, Field extends string>(
     validateValues,
     refreshValues = (values): Values => values,
   } = options;
-  const [draft, setDraft] = useStoredState<Partial<Values> | null>(storageKey, null);
+  const [draft, setDraft] = useStoredState<StoredDraft<Values> | null>(storageKey, null);
   const [baseValues, setBaseValues] = useState(options.baseValues);
-  const [initialValues] = useState(() => refreshValues({ ...baseValues, ...draft }));
+  const [initialValues] = useState(() =>
+    refreshValues(draft ? restoreValues(draft, options) : baseValues),
+  );
+  // A keystroke and a finished upload can both change the values before the next render.
+  const latestValuesRef = useRef(initialValues);
   const [isDraftRestored, setIsDraftRestored] = useState(draft !== null);
   const [submitError, setSubmitError] = useState<unknown>(null);
   const [scrollTarget, setScrollTarget] = useState<{ field: Field } | null>(null);
@@ -88,10 +116,9 @@ export function useDraftForm<Values extends object, Field extends string>(
     },
   });
 
-  function changeValues(changes: Partial<Values>): void {
-    const values = { ...formik.values, ...changes };
-    const changedFields = getChangedFields(baseValues, values);
-    setDraft(Object.keys(changedFields).length > 0 ? changedFields : null);
+  function setValues(values: Values): void {
+    latestValuesRef.current = values;
+    setDraft(hasChangedFields(baseValues, values) ? { baseValues, values } : null);
     setSubmitError(null);
     void formik.setValues(values);
   }
@@ -107,12 +134,14 @@ export function useDraftForm<Values extends object, Field extends string>(
 
   return {
     values: formik.values,
+    changedValues: getChangedFields(baseValues, formik.values),
     isSubmitting: formik.isSubmitting,
     isDraftRestored,
     submitError,
     scrollTarget,
-    scrollToField: field => setScrollTarget({ field }),
-    changeValues,
+    changeValues: changes => setValues({ ...latestValuesRef.current, ...changes }),
+    updateValue: (name, update) =>
+      setValues({ ...latestValuesRef.current, [name]: update(latestValuesRef.current[name]) }),
     touchField,
     getFieldError,
     submitForm: onSubmit => {
@@ -133,7 +162,8 @@ export function useDraftForm<Values extends object, Field extends string>(
       setDraft(null);
       setIsDraftRestored(false);
       setSubmitError(null);
-      formik.resetForm({ values: refreshValues(baseValues) });
+      latestValuesRef.current = refreshValues(baseValues);
+      formik.resetForm({ values: latestValuesRef.current });
     },
   };
 }

@@ -52,3 +52,25 @@ test('cancelling is not an error', async () => {
   expect(onPick).not.toHaveBeenCalled();
   expect(errorCode).toBeUndefined();
 });
+
+test('a double tap opens one picker', async () => {
+  const { result } = renderHook(() => usePhotoPicker(jest.fn()));
+
+  await act(() =>
+    Promise.all([result.current.pickPhoto('camera'), result.current.pickPhoto('camera')]),
+  );
+
+  expect(launchCamera).toHaveBeenCalledTimes(1);
+});
+
+test('reports a library photo on iOS only after the picker has closed', async () => {
+  launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///photo.jpg' }] });
+  const onPick = jest.fn();
+  const { result } = renderHook(() => usePhotoPicker(onPick));
+
+  await act(async () => void result.current.pickPhoto('library'));
+  expect(onPick).not.toHaveBeenCalled();
+
+  await act(() => jest.runOnlyPendingTimersAsync());
+  expect(onPick).toHaveBeenCalledWith('file:///photo.jpg');
+});

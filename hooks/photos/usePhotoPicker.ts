@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { PermissionsAndroid, Platform } from 'react-native';
 import {
   type ErrorCode,
@@ -8,7 +8,7 @@ import {
   type OptionsCommon,
 } from 'react-native-image-picker';
 
-export type PickerSource = 'camera' | 'library';
+type PickerSource = 'camera' | 'library';
 
 /** Resizing with a `quality` below 1 makes both platforms re-encode HEIC as JPEG. */
 const PICKER_OPTIONS: OptionsCommon = {
@@ -19,10 +19,19 @@ const PICKER_OPTIONS: OptionsCommon = {
   assetRepresentationMode: 'compatible',
 };
 
-async function launchPicker(source: PickerSource): Promise<ImagePickerResponse> {
-  if (source === 'library') {
-    return launchImageLibrary({ ...PICKER_OPTIONS, selectionLimit: 1 });
+const IOS_DISMISS_ANIMATION_MS = 600;
+
+async function launchLibrary(): Promise<ImagePickerResponse> {
+  const response = await launchImageLibrary({ ...PICKER_OPTIONS, selectionLimit: 1 });
+  // On iOS the response can arrive while the picker is still closing, and no event follows it.
+  // A modal under the picker that is closed at that moment stays presented and blocks all touches.
+  if (Platform.OS === 'ios' && response.assets) {
+    await new Promise<void>(resolve => setTimeout(resolve, IOS_DISMISS_ANIMATION_MS));
   }
+  return response;
+}
+
+async function launchCameraWithPermission(): Promise<ImagePickerResponse> {
   // The manifest declares CAMERA for the code scanner, so Android requires it for this intent too.
   if (Platform.OS === 'android') {
     const result = await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.CAMERA);
@@ -41,9 +50,16 @@ interface PhotoPicker {
 /** `onPick` is not called when the user cancels or the picker fails. */
 export function usePhotoPicker(onPick: (localUri: string) => void): PhotoPicker {
   const [errorCode, setErrorCode] = useState<ErrorCode>();
+  // The native module holds one callback, which a second launch would replace.
+  const isPickingRef = useRef(false);
 
   async function pickPhoto(source: PickerSource): Promise<void> {
-    const response = await launchPicker(source);
+    if (isPickingRef.current) {
+      return;
+    }
+    isPickingRef.current = true;
+    const response = await (source === 'library' ? launchLibrary() : launchCameraWithPermission());
+    isPickingRef.current = false;
     setErrorCode(response.errorCode);
     const localUri = response.assets?.[0]?.uri;
     if (localUri) {

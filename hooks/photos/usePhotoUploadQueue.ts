@@ -2,76 +2,74 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { usePorts } from '../../contexts/PortsContext';
 import type { PhotoPurpose } from '../../shared/contract/photos';
-
-export interface QueuedPhoto {
-  id: string;
-  localUri: string;
-  error?: unknown;
-}
+import type { PhotoSelection, QueuedPhoto } from '../../utils/photoSelection';
 
 export interface PhotoUploadQueue {
-  /** The photos that are uploading, waiting or failed. */
-  queuedPhotos: QueuedPhoto[];
   /** Returns the uploaded fraction, from 0 to 1. */
   getProgress: (photo: QueuedPhoto) => number;
+  /** Returns undefined unless the photo's upload failed. */
+  getError: (photo: QueuedPhoto) => unknown;
   addPhoto: (localUri: string) => void;
   retryPhoto: (photo: QueuedPhoto) => void;
   removePhoto: (photo: QueuedPhoto) => void;
 }
 
-/** Uploads one photo at a time, so `onUploaded` is called in the order of adding. */
+export type PhotoSelectionSetter = (update: (selection: PhotoSelection) => PhotoSelection) => void;
+
+/** Uploads the `queuedPhotos` one at a time, so they move to `urls` in the order of adding. */
 export function usePhotoUploadQueue(
   purpose: PhotoPurpose,
-  onUploaded: (url: string) => void,
+  queuedPhotos: QueuedPhoto[],
+  setSelection: PhotoSelectionSetter,
 ): PhotoUploadQueue {
   const { apiClient } = usePorts();
-  const [queuedPhotos, setQueuedPhotos] = useState<QueuedPhoto[]>([]);
-  const [progress, setProgress] = useState<{ photoId: string; fraction: number }>();
-  const activePhoto = queuedPhotos.find(photo => !photo.error);
+  const [errorsById, setErrorsById] = useState<Record<string, unknown>>({});
+  const [progressById, setProgressById] = useState<Record<string, number>>({});
+  const activePhoto = queuedPhotos.find(photo => !errorsById[photo.id]);
 
   function addPhoto(localUri: string): void {
     const photo = { id: randomUUID(), localUri };
-    setQueuedPhotos(photos => [...photos, photo]);
+    setSelection(current => ({ ...current, queuedPhotos: [...current.queuedPhotos, photo] }));
   }
 
   function removePhoto({ id }: QueuedPhoto): void {
-    setQueuedPhotos(photos => photos.filter(photo => photo.id !== id));
+    setSelection(current => ({
+      ...current,
+      queuedPhotos: current.queuedPhotos.filter(photo => photo.id !== id),
+    }));
   }
 
   const completeUpload = useEffectEvent((photo: QueuedPhoto, url: string) => {
+    setSelection(current => ({ ...current, urls: [...current.urls, url] }));
     removePhoto(photo);
-    onUploaded(url);
   });
 
   useEffect(() => {
     if (!activePhoto) {
       return undefined;
     }
+    const { id, localUri } = activePhoto;
     let isCancelled = false;
     apiClient
       .uploadPhoto({
-        uri: activePhoto.localUri,
+        uri: localUri,
         purpose,
-        onProgress: fraction => setProgress({ photoId: activePhoto.id, fraction }),
+        onProgress: fraction => setProgressById(current => ({ ...current, [id]: fraction })),
       })
       .then(({ url }) => {
         if (!isCancelled) {
           completeUpload(activePhoto, url);
         }
       })
-      .catch((error: unknown) =>
-        setQueuedPhotos(photos =>
-          photos.map(photo => (photo === activePhoto ? { ...photo, error } : photo)),
-        ),
-      );
+      .catch((error: unknown) => setErrorsById(current => ({ ...current, [id]: error })));
     return () => {
       isCancelled = true;
     };
   }, [activePhoto, apiClient, purpose]);
 
   return {
-    queuedPhotos,
-    getProgress: photo => (progress?.photoId === photo.id ? progress.fraction : 0),
+    getProgress: photo => progressById[photo.id] ?? 0,
+    getError: photo => errorsById[photo.id],
     addPhoto,
     retryPhoto: photo => {
       removePhoto(photo);

@@ -13,7 +13,7 @@ function useOfferChangeMutation<Variables>(
   const queryClient = useQueryClient();
   const { showErrorToast } = useErrorMessages();
   return useMutation({
-    // Mutations with one scope run in order, so the last of several quick taps wins.
+    // Mutations with one scope run in order, so quick taps add up.
     scope: { id: `offer:${offerId}` },
     mutationFn: changeOffer,
     onSuccess: offer => replaceCachedOffer(queryClient, offer),
@@ -24,11 +24,21 @@ function useOfferChangeMutation<Variables>(
   });
 }
 
-export function useOfferStockMutation(offerId: string): UseMutationResult<Offer, Error, number> {
+interface StockChange {
+  delta: number;
+  /** Displayed while the request is pending. */
+  optimisticStockTotal: number;
+}
+
+/** Adds `delta` to the server's total: a cancellation or another device can outdate the cached one. */
+export function useOfferStockMutation(
+  offerId: string,
+): UseMutationResult<Offer, Error, StockChange> {
   const { apiClient } = usePorts();
-  return useOfferChangeMutation(offerId, stockTotal =>
-    apiClient.updateStaffOffer(offerId, { stockTotal }),
-  );
+  return useOfferChangeMutation(offerId, async ({ delta }) => {
+    const { stockTotal } = await apiClient.getStaffOffer(offerId);
+    return apiClient.updateStaffOffer(offerId, { stockTotal: stockTotal + delta });
+  });
 }
 
 export function useOfferStatusMutation(

@@ -1,10 +1,12 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { usePorts } from '../../contexts/PortsContext';
 import { MAX_PAGE_SIZE } from '../../shared/contract/common';
 import type { Offer, OfferInput } from '../../shared/contract/offers';
-import { getChangedFields } from '../../utils/getChangedFields';
+import { getChangedFields, hasChangedFields } from '../../utils/changedFields';
 import { addCachedOffer, replaceCachedOffer } from './staffOfferCache';
+
+const CREATE_MUTATION_KEY = ['createOffer'];
 
 /** What follows saving the fields. `save` keeps the status. */
 export type OfferAction = 'save' | 'publish' | 'pause';
@@ -17,8 +19,9 @@ interface OfferSaver {
   applyAction: (offer: Offer, action: OfferAction) => Promise<void>;
 }
 
-function hasChanges(offer: Offer, input: OfferInput): boolean {
-  return Object.keys(getChangedFields(offer, input)).length > 0;
+/** Stays true when the user leaves the editor before the server has responded. */
+export function useIsCreatingOffer(): boolean {
+  return useIsMutating({ mutationKey: CREATE_MUTATION_KEY }) > 0;
 }
 
 export function useOfferSaver(initialOffer: Offer | null): OfferSaver {
@@ -34,7 +37,7 @@ export function useOfferSaver(initialOffer: Offer | null): OfferSaver {
       return undefined;
     }
     const { items } = await apiClient.listStaffOffers({ limit: MAX_PAGE_SIZE });
-    return items.find(offer => offer.status === 'draft' && !hasChanges(offer, input));
+    return items.find(offer => offer.status === 'draft' && !hasChangedFields(offer, input));
   }
 
   async function createDraft(input: OfferInput): Promise<Offer> {
@@ -48,6 +51,8 @@ export function useOfferSaver(initialOffer: Offer | null): OfferSaver {
     return draft;
   }
 
+  const createMutation = useMutation({ mutationKey: CREATE_MUTATION_KEY, mutationFn: createDraft });
+
   async function storeOffer(offer: Offer): Promise<Offer> {
     setSavedOffer(offer);
     await replaceCachedOffer(queryClient, offer);
@@ -55,8 +60,8 @@ export function useOfferSaver(initialOffer: Offer | null): OfferSaver {
   }
 
   async function saveFields(input: OfferInput): Promise<Offer> {
-    const offer = savedOffer ?? (await createDraft(input));
-    if (!hasChanges(offer, input)) {
+    const offer = savedOffer ?? (await createMutation.mutateAsync(input));
+    if (!hasChangedFields(offer, input)) {
       return offer;
     }
     return storeOffer(await apiClient.updateStaffOffer(offer.id, getChangedFields(offer, input)));

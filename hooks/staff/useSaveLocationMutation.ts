@@ -3,7 +3,7 @@ import { usePorts } from '../../contexts/PortsContext';
 import { getErrorBody } from '../../services/ports/RequestError';
 import { cacheKeys } from '../../services/query/cacheKeys';
 import type { LocationDetail, LocationInput } from '../../shared/contract/locations';
-import { getChangedFields } from '../../utils/getChangedFields';
+import { getChangedFields } from '../../utils/changedFields';
 
 /** Creates the location when `savedLocation` is null; otherwise sends only the changed fields. */
 export function useSaveLocationMutation(

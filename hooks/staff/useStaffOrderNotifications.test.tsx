@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { toAlmatyTime } from '../../test/setup/api-driver';
 import { buildOrder, buildPage, buildUser } from '../../test/setup/builders';
 import { createFakePorts } from '../../test/setup/fakes/fakePorts';
@@ -40,6 +40,18 @@ test('announces a new order once, also after a restart', async () => {
   await pollOrders(ports, [NEW_ORDER]);
 
   expect(listNotificationTitles(ports)).toEqual(['New order #1001']);
+});
+
+test('tapping a notification opens the orders', async () => {
+  const ports = await renderStaffApp();
+  await pollOrders(ports, [NEW_ORDER]);
+  const [{ path }] = ports.notifications.showNotification.mock.lastCall;
+  const [handlePress] = ports.notifications.onNotificationPress.mock.lastCall;
+
+  act(() => handlePress(path));
+  await advanceTime(100);
+
+  expect(screen.getByRole('radio', { name: 'Orders · 1' })).toBeChecked();
 });
 
 test("announces a buyer's cancellation", async () => {

@@ -85,11 +85,11 @@ export default function LocationEditor(props: LocationEditorProps): ReactElement
         <PhotosField
           label={t('locationEditor.photo.label')}
           hint={t('locationEditor.photo.hint')}
-          urls={values.photoUrl ? [values.photoUrl] : []}
-          onChange={urls => form.changeValues({ photoUrl: urls[0] ?? null })}
+          purpose="location"
+          value={values.photos}
+          onChange={update => form.updateValue('photos', update)}
           maxCount={1}
           category={values.category}
-          queue={editor.photoQueue}
           isBlockingSubmit={form.scrollTarget?.field === 'photoUrl'}
         />
       </FieldAnchor>

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../contexts/SessionContext';
 import { useCloseEditor } from '../../hooks/forms/useCloseEditor';
 import { type DraftForm, useDraftForm } from '../../hooks/forms/useDraftForm';
-import { type PhotoUploadQueue, usePhotoUploadQueue } from '../../hooks/photos/usePhotoUploadQueue';
 import { useSaveLocationMutation } from '../../hooks/staff/useSaveLocationMutation';
 import type { City } from '../../shared/contract/cities';
-import type { LocationDetail } from '../../shared/contract/locations';
+import type { LocationDetail, LocationInput } from '../../shared/contract/locations';
 import { requiresReapproval } from '../../shared/rules/location';
 import {
   buildEmptyLocationValues,
@@ -27,7 +26,6 @@ export interface LocationEditorProps {
 interface LocationEditorState {
   form: DraftForm<LocationFormValues, (typeof FIELDS)[number]>;
   city: City | undefined;
-  photoQueue: PhotoUploadQueue;
   isReapprovalDialogOpen: boolean;
   /** Saves, or opens the dialog when the change would take the location off sale. */
   submitLocation: () => void;
@@ -49,39 +47,40 @@ export function useLocationEditor({ location, cities }: LocationEditorProps): Lo
   const form = useDraftForm({
     storageKey: 'locationDraft',
     baseValues: location ? toLocationValues(location) : buildEmptyLocationValues(user.cityId ?? ''),
+    isNewRecord: location === null,
     fields: FIELDS,
     validateValues: values => validateLocationValues(values, findCity(values)),
   });
-  const photoQueue = usePhotoUploadQueue('location', photoUrl => form.changeValues({ photoUrl }));
 
-  async function saveValues(values: LocationFormValues): Promise<void> {
-    await mutation.mutateAsync(toLocationInput(values));
+  /** Applies the edits to the latest `location`, which another device may have changed. */
+  function buildInput(): LocationInput {
+    return toLocationInput(
+      location ? { ...toLocationValues(location), ...form.changedValues } : form.values,
+    );
+  }
+
+  async function saveLocation(): Promise<void> {
+    await mutation.mutateAsync(buildInput());
     form.deleteDraft();
     closeEditor(t('locationEditor.saved'));
   }
 
   function submitLocation(): void {
-    if (photoQueue.queuedPhotos.length > 0) {
-      form.scrollToField('photoUrl');
-    } else if (
-      location?.status === 'active' &&
-      requiresReapproval(location, toLocationInput(form.values))
-    ) {
+    if (location?.status === 'active' && requiresReapproval(location, buildInput())) {
       form.submitForm(() => setIsReapprovalDialogOpen(true));
     } else {
-      form.submitForm(saveValues);
+      form.submitForm(saveLocation);
     }
   }
 
   return {
     form,
     city: findCity(form.values),
-    photoQueue,
     isReapprovalDialogOpen,
     submitLocation,
     confirmReapproval: () => {
       setIsReapprovalDialogOpen(false);
-      form.submitForm(saveValues);
+      form.submitForm(saveLocation);
     },
     cancelReapproval: () => setIsReapprovalDialogOpen(false),
   };

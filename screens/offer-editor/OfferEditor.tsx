@@ -32,7 +32,7 @@ export default function OfferEditor(props: OfferEditorProps): ReactElement {
   const { location } = props;
   const { t } = useTranslation();
   const editor = useOfferEditor(props);
-  const { form, photoQueue, savedOffer } = editor;
+  const { form, savedOffer } = editor;
   const { values } = form;
   const soldCount = savedOffer ? getSoldCount(savedOffer) : 0;
 
@@ -52,11 +52,11 @@ export default function OfferEditor(props: OfferEditorProps): ReactElement {
       <FieldAnchor field="photos">
         <PhotosField
           label={t('offerEditor.photos', { max: MAX_OFFER_PHOTO_COUNT })}
-          urls={values.photos}
-          onChange={photos => form.changeValues({ photos })}
+          purpose="offer"
+          value={values.photos}
+          onChange={update => form.updateValue('photos', update)}
           maxCount={MAX_OFFER_PHOTO_COUNT}
           category={values.contentsCategory}
-          queue={photoQueue}
           isBlockingSubmit={form.scrollTarget?.field === 'photos'}
         />
       </FieldAnchor>
@@ -67,6 +67,11 @@ export default function OfferEditor(props: OfferEditorProps): ReactElement {
         placeholder={t('offerEditor.title.placeholder')}
         characterLimit={OFFER_TITLE_LENGTH.max}
       />
+      <PriceFields form={form} />
+      <StockField form={form} soldCount={soldCount} />
+      <FieldAnchor field="pickupEnd">
+        <PickupWindowField form={form} utcOffsetMinutes={location.utcOffsetMinutes} />
+      </FieldAnchor>
       <ChipGroup role="radiogroup" label={t('offerEditor.category')}>
         {CONTENTS_CATEGORIES.map(category => (
           <ChoiceChip
@@ -78,11 +83,6 @@ export default function OfferEditor(props: OfferEditorProps): ReactElement {
           />
         ))}
       </ChipGroup>
-      <PriceFields form={form} />
-      <StockField form={form} soldCount={soldCount} />
-      <FieldAnchor field="pickupEnd">
-        <PickupWindowField form={form} utcOffsetMinutes={location.utcOffsetMinutes} />
-      </FieldAnchor>
       <SectionTitle
         title={t('offerEditor.details')}
         className="-mb-1 mt-1"

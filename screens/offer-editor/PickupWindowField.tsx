@@ -25,7 +25,6 @@ import TimePickerSheet from './TimePickerSheet';
 import type { OfferForm } from './useOfferEditor';
 
 const PRESET_START_HOURS = [18, 19, 20, 21, 22];
-const TIME_SETTERS = { pickupStart: setStartTime, pickupEnd: setEndTime };
 
 interface PickupWindowFieldProps {
   form: OfferForm;
@@ -87,6 +86,21 @@ export default function PickupWindowField({
           : undefined
       }
     >
+      <View className="-mx-5">
+        <ChipRow label={t('offerEditor.window.label')}>
+          {presets.map(({ label, value }) => (
+            <ChoiceChip
+              key={label}
+              role="radio"
+              label={label}
+              isSelected={
+                value.pickupStart === window.pickupStart && value.pickupEnd === window.pickupEnd
+              }
+              onPress={() => changeWindow(value)}
+            />
+          ))}
+        </ChipRow>
+      </View>
       <View className="gap-2">
         <SegmentedControl
           label={t('offerEditor.window.day')}
@@ -105,27 +119,16 @@ export default function PickupWindowField({
           {endField}
         </View>
       </View>
-      <View className="-mx-5">
-        <ChipRow label={t('offerEditor.window.label')}>
-          {presets.map(({ label, value }) => (
-            <ChoiceChip
-              key={label}
-              role="radio"
-              label={label}
-              isSelected={
-                value.pickupStart === window.pickupStart && value.pickupEnd === window.pickupEnd
-              }
-              onPress={() => changeWindow(value)}
-            />
-          ))}
-        </ChipRow>
-      </View>
       {editedTime && (
         <TimePickerSheet
           title={t(`offerEditor.window.${editedTime}`)}
           minuteOfDay={getMinuteOfDay(window[editedTime], utcOffsetMinutes)}
           onSelect={minuteOfDay =>
-            changeWindow(TIME_SETTERS[editedTime](window, minuteOfDay, utcOffsetMinutes))
+            changeWindow(
+              editedTime === 'pickupStart'
+                ? setStartTime(window, minuteOfDay, nowMs, utcOffsetMinutes)
+                : setEndTime(window, minuteOfDay, utcOffsetMinutes),
+            )
           }
           onClose={() => setEditedTime(null)}
         />

@@ -32,13 +32,13 @@ export default function StockField({ form, soldCount }: StockFieldProps): ReactE
             icon={Minus}
             label={t('common.quantity.decrease')}
             disabled={stock <= min}
-            onPress={() => form.changeValues({ stockTotal: String(stock - 1) })}
+            onPress={() => form.changeValues({ stockTotal: String(Math.min(stock - 1, max)) })}
           />
           <IconButton
             icon={Plus}
             label={t('common.quantity.increase')}
             disabled={stock >= max}
-            onPress={() => form.changeValues({ stockTotal: String(stock + 1) })}
+            onPress={() => form.changeValues({ stockTotal: String(Math.max(stock + 1, min)) })}
           />
         </View>
       }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DraftForm, useDraftForm } from '../../hooks/forms/useDraftForm';
 import { useCloseEditor } from '../../hooks/forms/useCloseEditor';
-import { type PhotoUploadQueue, usePhotoUploadQueue } from '../../hooks/photos/usePhotoUploadQueue';
 import { type OfferAction, useOfferSaver } from '../../hooks/staff/useOfferSaver';
 import { getServerTime } from '../../services/serverClock';
 import type { LocationDetail } from '../../shared/contract/locations';
@@ -10,6 +9,7 @@ import type { Offer } from '../../shared/contract/offers';
 import {
   buildEmptyOfferValues,
   copyOfferValues,
+  excludeSoldStock,
   type OfferFormValues,
   renewEndedWindow,
   toOfferInput,
@@ -41,7 +41,6 @@ export interface OfferEditorProps {
 
 export interface OfferEditorState {
   form: OfferForm;
-  photoQueue: PhotoUploadQueue;
   savedOffer: Offer | null;
   /** Null before the first submit. */
   lastAction: OfferAction | null;
@@ -62,24 +61,23 @@ export function useOfferEditor(props: OfferEditorProps): OfferEditorState {
   const { savedOffer, saveFields, applyAction } = useOfferSaver(isCopy ? null : offer);
   const [lastAction, setLastAction] = useState<OfferAction | null>(null);
 
+  function refreshValues(values: OfferFormValues): OfferFormValues {
+    const renewedValues = renewEndedWindow(values, getServerTime(), savedOffer);
+    return offer && isCopy ? excludeSoldStock(renewedValues, offer) : renewedValues;
+  }
+
   const form: OfferForm = useDraftForm({
     // A copy shares its source's key, so edits to an offer that expired carry over to its repeat.
     storageKey: `offerDraft:${savedOffer?.id ?? offer?.id ?? 'new'}`,
     baseValues: buildBaseValues(props),
+    isNewRecord: offer === null,
     fields: FIELDS,
     validateValues: values => validateOfferValues(values, getServerTime(), savedOffer),
-    refreshValues: values => renewEndedWindow(values, getServerTime()),
+    refreshValues,
   });
-  const photoQueue = usePhotoUploadQueue('offer', url =>
-    form.changeValues({ photos: [...form.values.photos, url] }),
-  );
 
   function submitAction(action: OfferAction): void {
     setLastAction(action);
-    if (photoQueue.queuedPhotos.length > 0) {
-      form.scrollToField('photos');
-      return;
-    }
     form.submitForm(async values => {
       const updatedOffer = await saveFields(toOfferInput(values));
       form.deleteDraft();
@@ -88,5 +86,5 @@ export function useOfferEditor(props: OfferEditorProps): OfferEditorState {
     });
   }
 
-  return { form, photoQueue, savedOffer, lastAction, submitAction };
+  return { form, savedOffer, lastAction, submitAction };
 }

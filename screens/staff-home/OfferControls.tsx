@@ -36,9 +36,17 @@ export function SaleControls({ offer, canPublish }: SaleControlsProps): ReactEle
   const isPaused = offer.status === 'paused';
   const stockMutation = useOfferStockMutation(offer.id);
   const statusMutation = useOfferStatusMutation(offer.id, isPaused ? 'publish' : 'pause');
-  const stockTotal = stockMutation.isPending ? stockMutation.variables : offer.stockTotal;
+  const stockTotal = stockMutation.isPending
+    ? stockMutation.variables.optimisticStockTotal
+    : offer.stockTotal;
   const soldCount = getSoldCount(offer);
   const { min, max } = getStockRange(soldCount);
+
+  function changeRemainingCount(remainingCount: number): void {
+    const optimisticStockTotal = soldCount + remainingCount;
+    stockMutation.mutate({ delta: optimisticStockTotal - stockTotal, optimisticStockTotal });
+  }
+
   return (
     <View className="flex-row items-center gap-2 border-t border-divider pt-3">
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
@@ -49,7 +57,7 @@ export function SaleControls({ offer, canPublish }: SaleControlsProps): ReactEle
           value={stockTotal - soldCount}
           min={min - soldCount}
           max={max - soldCount}
-          onChange={remainingCount => stockMutation.mutate(soldCount + remainingCount)}
+          onChange={changeRemainingCount}
         />
       </View>
       <IconButton

@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Photo from '../../components/Photo';
+import Spinner from '../../components/Spinner';
 import ThemedText from '../../components/ThemedText';
+import { useIsCreatingOffer } from '../../hooks/staff/useOfferSaver';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { Offer } from '../../shared/contract/offers';
@@ -23,11 +25,17 @@ export default function RepeatableOfferCard({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
+  const isCreatingOffer = useIsCreatingOffer();
+
+  function openEditor(): void {
+    // The offer that is being created can be a repeat of this one.
+    if (!isCreatingOffer) {
+      navigation.navigate('OfferEditor', { sourceOfferId: offer.id });
+    }
+  }
+
   return (
-    <Card
-      className="flex-row gap-3 p-3.5"
-      onPress={() => navigation.navigate('OfferEditor', { sourceOfferId: offer.id })}
-    >
+    <Card className="flex-row gap-3 p-3.5" onPress={openEditor}>
       <Photo
         url={offer.photos[0]}
         category={offer.contentsCategory}
@@ -50,7 +58,11 @@ export default function RepeatableOfferCard({
             </ThemedText>
           </View>
           <View className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-accent-tint px-3">
-            <Icon icon={Repeat} size={15} color="accent" />
+            {isCreatingOffer ? (
+              <Spinner color="accent" />
+            ) : (
+              <Icon icon={Repeat} size={15} color="accent" />
+            )}
             <ThemedText variant="label" color="accent">
               {t('staff.offers.repeat')}
             </ThemedText>

@@ -13,46 +13,33 @@ import type { LocationDetail } from '../../shared/contract/locations';
 /** A longer name does not fit a 320-point screen in the display size. */
 const MAX_DISPLAY_NAME_LENGTH = 13;
 
-/** The name opens the buyers' page, which exists only while the location is active. */
 export default function StaffHeader({ location }: { location: LocationDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const name = (
-    <ThemedText
-      role="heading"
-      variant={location.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
-      numberOfLines={1}
-    >
-      {location.name}
-    </ThemedText>
-  );
   return (
     <View className="flex-row items-center gap-3 px-5 pb-3 pt-3">
-      {location.status === 'active' ? (
-        <Pressable
-          role="button"
-          onPress={() => navigation.navigate('LocationDetail', { locationId: location.id })}
-          className="min-h-11 flex-1 active:opacity-60"
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate('LocationDetail', { locationId: location.id })}
+        className="min-h-11 flex-1 active:opacity-60"
+      >
+        <ThemedText
+          role="heading"
+          variant={location.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+          numberOfLines={1}
         >
-          {name}
-          <View className="flex-row items-center gap-2">
-            {location.ratingCount > 0 && <RatingLabel location={location} />}
-            <View className="shrink flex-row items-center">
-              <ThemedText variant="label" color="accent" className="shrink">
-                {t('staff.viewPage')}
-              </ThemedText>
-              <Icon icon={ChevronRight} size={16} color="accent" />
-            </View>
+          {location.name}
+        </ThemedText>
+        <View className="flex-row items-center gap-2">
+          {location.ratingCount > 0 && <RatingLabel location={location} />}
+          <View className="shrink flex-row items-center">
+            <ThemedText variant="label" color="accent" className="shrink">
+              {t('staff.viewPage')}
+            </ThemedText>
+            <Icon icon={ChevronRight} size={16} color="accent" />
           </View>
-        </Pressable>
-      ) : (
-        <View className="flex-1">
-          {name}
-          <ThemedText variant="caption" color="muted" numberOfLines={1}>
-            {location.address}
-          </ThemedText>
         </View>
-      )}
+      </Pressable>
       <IconButton
         icon={Pencil}
         variant="muted"

@@ -54,23 +54,25 @@ export default function StaffOfferCard({
           category={offer.contentsCategory}
           className="h-14 w-14 rounded-field"
         />
-        <View className="flex-1 gap-0.5">
+        <View className="flex-1 gap-1">
           <View className="flex-row items-start gap-1">
             <ThemedText variant="row" numberOfLines={2} className="flex-1">
               {offer.title}
             </ThemedText>
             <Icon icon={ChevronRight} size={18} color="muted" />
           </View>
-          <View className="flex-row flex-wrap gap-x-1.5">
-            <ThemedText variant="caption" color="muted">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Badge label={t(`staff.offerStatus.${status}`)} tone={STATUS_TONES[status]} />
+            <ThemedText variant="caption" color="body">
               {formatter.formatPickupWindow(offer, nowMs)}
             </ThemedText>
-            <ThemedText variant="caption">{formatMoney(offer.priceKzt)}</ThemedText>
           </View>
-          <View className="mt-0.5 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            <Badge label={t(`staff.offerStatus.${status}`)} tone={STATUS_TONES[status]} />
+          <View className="flex-row flex-wrap items-center gap-x-2.5">
+            <ThemedText variant="number" color="accent">
+              {formatMoney(offer.priceKzt)}
+            </ThemedText>
             {!isDraft && (
-              <ThemedText variant="caption" color="body">
+              <ThemedText variant="caption" color="muted">
                 {t('staff.offers.soldOfTotal', {
                   sold: getSoldCount(offer),
                   total: offer.stockTotal,

@@ -11,6 +11,7 @@ import SectionTitle from '../../components/SectionTitle';
 import StatusMessage from '../../components/StatusMessage';
 import ThemedText from '../../components/ThemedText';
 import { useFocusedPolling } from '../../hooks/staff/staffPolling';
+import { useIsCreatingOffer } from '../../hooks/staff/useOfferSaver';
 import { useStaffOffersQuery } from '../../hooks/staff/useStaffOffersQuery';
 import { useStaffRefresh } from '../../hooks/staff/useStaffRefresh';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -71,6 +72,7 @@ export default function StaffOfferList({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useStaffOffersQuery(useFocusedPolling());
+  const isCreatingOffer = useIsCreatingOffer();
   const refreshProps = useStaffRefresh();
   return (
     <ScrollContent
@@ -90,6 +92,7 @@ export default function StaffOfferList({
                 label={t('offerEditor.heading.create')}
                 icon={Plus}
                 size="small"
+                isLoading={isCreatingOffer}
                 onPress={() => navigation.navigate('OfferEditor')}
               />
             }

@@ -19,6 +19,7 @@ import { useStaffRefresh } from '../../hooks/staff/useStaffRefresh';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useNow } from '../../hooks/useNow';
 import { formatTimeRange } from '../../i18n/formatter';
+import { useFormatter } from '../../i18n/useFormatter';
 import type { ZonedPickupWindow } from '../../shared/contract/common';
 import type { StaffOrder } from '../../shared/contract/orders';
 import { MINUTE_MS } from '../../shared/rules/time';
@@ -26,6 +27,13 @@ import { buildStaffOrderRows, type StaffOrderListRow } from '../../utils/staffOr
 import CancelOrderSheet from './CancelOrderSheet';
 import ListSkeleton from './ListSkeleton';
 import StaffOrderCard from './StaffOrderCard';
+
+function DayHeading({ window }: { window: ZonedPickupWindow }): ReactElement {
+  const formatter = useFormatter();
+  const nowMs = useNow(MINUTE_MS);
+  const day = formatter.formatDay(window.pickupStart, window.utcOffsetMinutes, nowMs);
+  return <SectionTitle title={day} className="pt-2" />;
+}
 
 interface WindowHeadingProps {
   window: ZonedPickupWindow;
@@ -73,7 +81,6 @@ interface StaffOrderListProps {
 
 export default function StaffOrderList({ query }: StaffOrderListProps): ReactElement {
   const { t } = useTranslation();
-  const nowMs = useNow(MINUTE_MS);
   const bottomInset = useBottomInset();
   const refreshProps = useStaffRefresh();
   const [orderToCancel, setOrderToCancel] = useState<StaffOrder | null>(null);
@@ -81,7 +88,7 @@ export default function StaffOrderList({ query }: StaffOrderListProps): ReactEle
   function renderRow({ item: row }: { item: StaffOrderListRow }): ReactElement {
     switch (row.type) {
       case 'day':
-        return <SectionTitle title={t(`format.${row.day}`)} className="pt-2" />;
+        return <DayHeading window={row.window} />;
       case 'window':
         return <WindowHeading window={row.window} boxesToPack={row.boxesToPack} />;
       case 'order':
@@ -92,7 +99,7 @@ export default function StaffOrderList({ query }: StaffOrderListProps): ReactEle
   return (
     <>
       <FlashList
-        data={buildStaffOrderRows(query.data ?? [], nowMs)}
+        data={buildStaffOrderRows(query.data ?? [])}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
         renderItem={renderRow}

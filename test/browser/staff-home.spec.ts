@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { toAlmatyTime } from '../setup/api-driver.ts';
+import { buildLocationInput, toAlmatyTime } from '../setup/api-driver.ts';
 import { failRequests, openApp, suspendRequests, test } from './support/fixtures.ts';
 import {
   addPhoto,
@@ -18,6 +18,16 @@ async function openHomeWithOffer(page, api) {
   await openApp(page, staff, '/staff');
   await expect(page.getByText('0 of 3 sold')).toBeVisible();
   return { staff, offer, getSavedOffer: () => staff.get(`/v1/staff/offers/${offer.id}`) };
+}
+
+async function openHomeWithStatus(page, api, status) {
+  const staff = await api.signIn({ role: 'staff' });
+  const location = await staff.post('/v1/staff/location', buildLocationInput());
+  if (status !== location.status) {
+    await api.backoffice.patch(`/v1/backoffice/locations/${location.id}`, { status });
+  }
+  await openApp(page, staff, '/staff');
+  return { location };
 }
 
 async function fillLocationForm(page) {
@@ -86,6 +96,27 @@ test('a new staff account gets approved, publishes, repeats and cancels', async 
       cancellationReason: 'Сломалась печь',
     });
   });
+});
+
+for (const status of ['active', 'pending', 'suspended']) {
+  test(`the owner opens the buyers' page of a location that is ${status}`, async ({
+    page,
+    api,
+  }) => {
+    const { location } = await openHomeWithStatus(page, api, status);
+
+    await page.getByRole('button', { name: 'Your page and reviews' }).click();
+
+    await expect(page.getByText(location.pickupNote)).toBeVisible();
+  });
+}
+
+test('a suspended location leads to Support', async ({ page, api }) => {
+  await openHomeWithStatus(page, api, 'suspended');
+
+  await getButton(page, 'Contact support').click();
+
+  await expect(page.getByRole('heading', { name: 'Support', exact: true })).toBeVisible();
 });
 
 test('quick taps on the stepper add up', async ({ page, api }) => {

@@ -8,3 +8,10 @@ export function getChangedFields<Fields extends object>(
   );
   return Object.fromEntries(changedEntries) as Partial<Fields>;
 }
+
+export function hasChangedFields<Fields extends object>(
+  saved: NoInfer<Fields>,
+  edited: Fields,
+): boolean {
+  return Object.keys(getChangedFields(saved, edited)).length > 0;
+}
