@@ -26,10 +26,10 @@ export default function PagedList<Item>({
 
   async function loadNextPage(): Promise<void> {
     // `fetchNextPage` would cancel a running refetch and leave the loaded pages outdated.
-    const { hasNextPage } = query.isRefetching
-      ? await query.refetch({ cancelRefetch: false })
-      : query;
-    if (hasNextPage) {
+    if (query.isRefetching) {
+      await query.refetch({ cancelRefetch: false });
+    }
+    if (query.hasNextPage) {
       await query.fetchNextPage({ cancelRefetch: false });
     }
   }

@@ -7,11 +7,9 @@ import {
 } from '@tanstack/react-query';
 import type { SessionStore } from '../SessionStore';
 
-type OfflineMeta = { storageKey?: string; shouldStore?: (data: never) => boolean };
-
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: OfflineMeta;
+    queryMeta: { storageKey?: string };
   }
 }
 
@@ -21,14 +19,13 @@ const MAX_STORED_PAGE_COUNT = 5;
 
 /**
  * Query options that keep the result available after an offline restart. Each `storageKey` holds
- * the latest successful query that uses it, which bounds the stored size. When `shouldStore`
- * returns false, the previously stored result is kept.
+ * the latest successful query that uses it, which bounds the stored size.
  */
-export function buildOfflineOptions(
-  storageKey: string,
-  shouldStore?: OfflineMeta['shouldStore'],
-): { gcTime: number; meta: OfflineMeta } {
-  return { gcTime: Infinity, meta: { storageKey, shouldStore } };
+export function buildOfflineOptions(storageKey: string): {
+  gcTime: number;
+  meta: { storageKey: string };
+} {
+  return { gcTime: Infinity, meta: { storageKey } };
 }
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
@@ -58,13 +55,10 @@ export function connectOfflineCache(
   }
 
   queryClient.getQueryCache().subscribe(event => {
-    const { storageKey, shouldStore } = event.query.meta ?? {};
-    const hasNewData = event.type === 'updated' && event.action.type === 'success';
-    if (storageKey && hasNewData && shouldStore?.(event.query.state.data as never) !== false) {
+    const storageKey = event.query.meta?.storageKey;
+    if (storageKey && event.type === 'updated' && event.action.type === 'success') {
       const state = dehydrate(queryClient, {
         shouldDehydrateQuery: query => query === event.query,
-        // By default a queued mutation is stored too, and after a restart it blocks its scope.
-        shouldDehydrateMutation: () => false,
         serializeData: truncatePages,
       });
       store.setValue(KEY_PREFIX + storageKey, state).catch(onError);
