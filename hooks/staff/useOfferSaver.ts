@@ -29,6 +29,8 @@ export function useOfferSaver(initialOffer: Offer | null): OfferSaver {
   const queryClient = useQueryClient();
   const [savedOffer, setSavedOffer] = useState(initialOffer);
   const lastCreateInputRef = useRef<OfferInput>(null);
+  // An update whose response was lost may have been applied, so its fields are sent again.
+  const unconfirmedChangesRef = useRef<Partial<OfferInput>>({});
 
   /** Finds the draft of a create request whose response was lost. */
   async function findUnconfirmedDraft(): Promise<Offer | undefined> {
@@ -61,10 +63,15 @@ export function useOfferSaver(initialOffer: Offer | null): OfferSaver {
 
   async function saveFields(input: OfferInput): Promise<Offer> {
     const offer = savedOffer ?? (await createMutation.mutateAsync(input));
-    if (!hasChangedFields(offer, input)) {
+    const changedFields = { ...unconfirmedChangesRef.current, ...getChangedFields(offer, input) };
+    const changedEntries = Object.entries(input).filter(([name]) => name in changedFields);
+    if (changedEntries.length === 0) {
       return offer;
     }
-    return storeOffer(await apiClient.updateStaffOffer(offer.id, getChangedFields(offer, input)));
+    unconfirmedChangesRef.current = Object.fromEntries(changedEntries);
+    const updatedOffer = await apiClient.updateStaffOffer(offer.id, unconfirmedChangesRef.current);
+    unconfirmedChangesRef.current = {};
+    return storeOffer(updatedOffer);
   }
 
   async function applyAction(offer: Offer, action: OfferAction): Promise<void> {

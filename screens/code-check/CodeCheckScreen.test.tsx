@@ -132,7 +132,7 @@ describe('scanning', () => {
   test('ignores a code that returns to the view as its result is closed', async () => {
     await sendFrame(ports, '012345');
     await advanceTime(8000);
-    await pressButton('Next customer');
+    await pressButton('Next buyer');
 
     await sendFrame(ports, '012345');
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { launchCamera } from 'react-native-image-picker';
+import { RequestError } from '../../services/ports/RequestError';
 import { toAlmatyTime } from '../../test/setup/api-driver';
 import { buildLocation, buildOffer, buildUser } from '../../test/setup/builders';
 import { createFakePorts } from '../../test/setup/fakes/fakePorts';
@@ -56,6 +57,18 @@ test('Pause sends no update when nothing changed', async () => {
 
   expect(apiClient.pauseStaffOffer).toHaveBeenCalledWith('offer-1');
   expect(apiClient.updateStaffOffer).not.toHaveBeenCalled();
+});
+
+test('sends a price that is changed back after its update timed out', async () => {
+  const { updateStaffOffer } = await renderEditor();
+  updateStaffOffer.mockRejectedValueOnce(new RequestError('timeout'));
+  await typeText('Price', '150');
+  await pressButton('Save');
+
+  await typeText('Price', '1500');
+  await pressButton('Save');
+
+  expect(updateStaffOffer).toHaveBeenLastCalledWith('offer-1', { priceKzt: 1500 });
 });
 
 test('a pending location can save a draft but cannot publish', async () => {
