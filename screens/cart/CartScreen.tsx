@@ -107,7 +107,7 @@ export default function CartScreen(): ReactElement {
             />
           ))}
         </Card>
-        <View className="-mb-6 mt-auto">
+        <View className="-mb-3 mt-auto">
           <OrderAmounts totals={totals} />
         </View>
       </ScrollContent>

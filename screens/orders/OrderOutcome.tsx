@@ -6,27 +6,35 @@ import { View } from 'react-native';
 import Icon from '../../components/Icon';
 import { ORDER_STATUS_APPEARANCE } from '../../components/orders/orderStatusAppearance';
 import ThemedText from '../../components/ThemedText';
+import { useNow } from '../../hooks/useNow';
 import { formatMoney } from '../../i18n/formatter';
 import type { Order } from '../../shared/contract/orders';
 import { countBoxes } from '../../shared/rules/pricing';
 import { TONES } from '../../theme/tones';
-import { getDisplayStatus, hasRefund } from '../../utils/orders';
+import { getDisplayStatus, hasRefund, isLatePaymentPossible } from '../../utils/orders';
 
-function listCancellationDetails(t: TFunction, order: Order): string[] {
+function listCancellationDetails(t: TFunction, order: Order, nowMs: number): string[] {
   const reason = order.cancellationReason;
   const details: string[] = reason ? [t('orders.outcome.reason', { reason })] : [];
   if (order.paidAt === null) {
     details.push(t(hasRefund(order) ? 'orders.outcome.latePayment' : 'orders.outcome.notCharged'));
   }
+  if (isLatePaymentPossible(order, nowMs)) {
+    details.push(t('orders.outcome.latePaymentHint'));
+  }
   return details;
 }
 
-function describeOutcome(t: TFunction, order: Order): { title: string; details: string[] } {
+function describeOutcome(
+  t: TFunction,
+  order: Order,
+  nowMs: number,
+): { title: string; details: string[] } {
   const { status, cancellationCause } = order;
   if (cancellationCause) {
     return {
       title: t(`orders.cause.${cancellationCause}`),
-      details: listCancellationDetails(t, order),
+      details: listCancellationDetails(t, order, nowMs),
     };
   }
   if (status === 'collected') {
@@ -50,7 +58,7 @@ function describeOutcome(t: TFunction, order: Order): { title: string; details: 
 /** Fills the ticket of an order that has no pickup code. */
 export default function OrderOutcome({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const { title, details } = describeOutcome(t, order);
+  const { title, details } = describeOutcome(t, order, useNow());
   const { icon, tone } = ORDER_STATUS_APPEARANCE[getDisplayStatus(order)];
   const { color, backgroundClassName } = TONES[tone];
   return (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import OfflineBanner from '../../components/OfflineBanner';
+import OrderCard from '../../components/orders/OrderCard';
 import PagedList from '../../components/PagedList';
 import QueryFallback from '../../components/QueryFallback';
 import ScreenLayout from '../../components/ScreenLayout';
@@ -16,7 +17,6 @@ import TabTitle from '../../components/TabTitle';
 import { useOrdersQuery } from '../../hooks/orders/useOrdersQuery';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { buildOrderListRows, type OrderListRow } from '../../utils/orders';
-import OrderCard from './OrderCard';
 
 const SKELETON_ROW_COUNT = 4;
 

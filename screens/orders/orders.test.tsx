@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { RequestError } from '../../services/ports/RequestError';
 import { SECOND_MS } from '../../shared/rules/time';
 import { toAlmatyTime } from '../../test/setup/api-driver';
-import { buildOrder, buildPage } from '../../test/setup/builders';
+import { buildOrder, buildPage, buildUser } from '../../test/setup/builders';
 import { createFakePorts } from '../../test/setup/fakes/fakePorts';
 import { advanceTime, renderApp } from '../../test/setup/renderApp';
 
@@ -55,6 +55,17 @@ test('a code beyond the first page of active orders is available offline', async
   expect(screen.getByLabelText(CODE_LABEL)).toBeOnTheScreen();
 });
 
+test('a code is available offline in the staff role', async () => {
+  ports = createFakePorts({ user: buildUser({ role: 'staff' }) });
+  ports.apiClient.listOrders.mockResolvedValue(buildPage([buildOrder()]));
+  await renderApp(ports);
+
+  await restartOffline('/profile');
+  fireEvent.press(await screen.findByText('Show code'));
+
+  expect(await screen.findByLabelText(CODE_LABEL)).toBeOnTheScreen();
+});
+
 test('offline, the clock does not hide a cached code', async () => {
   ports.apiClient.listOrders.mockResolvedValue(buildPage([buildOrder()]));
   await renderApp(ports, '/cart');
@@ -73,6 +84,22 @@ test('a paid order cannot be cancelled within 2 hours of pickup', async () => {
 
   expect(await screen.findByText('Cancellation closed 2 hours before pickup.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Cancel order' })).toBeNull();
+});
+
+test('an expired reservation says that a late payment will be refunded', async () => {
+  ports.apiClient.getOrder.mockResolvedValue(
+    buildOrder({
+      status: 'cancelled',
+      cancellationCause: 'reservation_expired',
+      cancelledAt: toAlmatyTime('12:00'),
+      paidAt: null,
+      pickupCode: null,
+    }),
+  );
+
+  await renderApp(ports, '/orders/order-1');
+
+  expect(await screen.findByText(/we will refund it automatically/)).toBeOnTheScreen();
 });
 
 test('the statistics are refetched when an order becomes collected', async () => {

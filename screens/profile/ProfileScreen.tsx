@@ -13,6 +13,7 @@ import ThemedText from '../../components/ThemedText';
 import { useCurrentUser } from '../../contexts/SessionContext';
 import { formatPhone } from '../../i18n/formatter';
 import AccountCard from './AccountCard';
+import ActivePurchases from './ActivePurchases';
 import OwnLocationCard from './OwnLocationCard';
 import ProfileMenu from './ProfileMenu';
 import RoleSwitch from './RoleSwitch';
@@ -36,6 +37,7 @@ export default function ProfileScreen(): ReactElement {
       <OfflineBanner />
       <ScrollContent ref={scrollRef}>
         {role === 'staff' && <OwnLocationCard />}
+        {role === 'staff' && <ActivePurchases />}
         <SavingsSection />
         <Card>
           <FormGroup label={t('common.language')}>

@@ -58,8 +58,14 @@ test('savings while loading, failed, empty and offline', async ({ page, api }) =
   await sweepScreen(page, 'profile-empty-offline');
 });
 
-test('staff without a location, and the notification toggles', async ({ page, api }) => {
-  await openApp(page, await api.signIn({ role: 'staff' }), '/profile');
+test('staff with a purchase and no location, and the notification toggles', async ({
+  page,
+  api,
+}) => {
+  const user = await api.signIn({ role: 'staff' });
+  await api.createPaidOrder(user, await api.publishOffer(await api.createStaff()));
+  await openApp(page, user, '/profile');
+  await expect(page.getByText('Your purchases')).toBeVisible();
   await expect(page.getByText('Add your place')).toBeVisible();
   await sweepScreen(page, 'profile-staff-no-location');
 

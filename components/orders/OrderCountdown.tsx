@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import ThemedText from '../../components/ThemedText';
+import ThemedText from '../ThemedText';
 import { useNow } from '../../hooks/useNow';
 import { formatCountdown } from '../../i18n/formatter';
 import type { Order } from '../../shared/contract/orders';
