@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMessageForm } from '../../hooks/support/useMessageForm';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { MessageDraft } from '../../utils/chatRows';
 import IconButton from '../IconButton';
 import PhotoSourceSheet from '../photos/PhotoSourceSheet';
@@ -22,6 +23,7 @@ export default function MessageComposer({ threadId, onSend }: MessageComposerPro
   const [isPickingPhoto, setIsPickingPhoto] = useState(false);
   const form = useMessageForm(`supportMessageDraft:${threadId}`);
   const { text, photoUri } = form.values;
+  useAnnouncement(form.textErrorMessage);
 
   function sendDraft(draft: MessageDraft): void {
     onSend(draft);
@@ -34,7 +36,7 @@ export default function MessageComposer({ threadId, onSend }: MessageComposerPro
         <PhotoAttachment uri={photoUri} onRemove={() => form.changeValues({ photoUri: null })} />
       )}
       {form.textErrorMessage ? (
-        <ThemedText role="alert" aria-live="polite" variant="label" color="danger">
+        <ThemedText role="alert" variant="label" color="danger">
           {form.textErrorMessage}
         </ThemedText>
       ) : null}

@@ -3,10 +3,16 @@ import { useTranslation } from 'react-i18next';
 import Callout from '../../components/Callout';
 import { useCart } from '../../hooks/cart/useCart';
 import { useCheckoutAttempt } from '../../hooks/cart/useCheckoutAttempt';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useErrorMessages } from '../../hooks/useErrorMessages';
 import { getErrorBody } from '../../services/ports/RequestError';
 import { getCartWindow } from '../../utils/cart';
 import { describeCartChanges } from './describeCartChanges';
+
+function CartWarning({ title, message }: { title: string; message: string }): ReactElement {
+  useAnnouncement(message);
+  return <Callout tone="warning" title={title} message={message} />;
+}
 
 /** Shows the most important thing that the buyer must know before paying, if there is one. */
 export default function CartAlert({
@@ -22,8 +28,7 @@ export default function CartAlert({
   if (attempt) {
     const isRateLimited = getErrorBody(checkoutError)?.code === 'RATE_LIMITED';
     return (
-      <Callout
-        tone="warning"
+      <CartWarning
         title={t('cart.unconfirmed.title')}
         message={isRateLimited ? getErrorMessage(checkoutError) : t('cart.unconfirmed.message')}
       />
@@ -35,7 +40,5 @@ export default function CartAlert({
   if (checkoutError) {
     return <Callout tone="danger" message={getErrorMessage(checkoutError)} />;
   }
-  return changes.length > 0 ? (
-    <Callout tone="warning" {...describeCartChanges(t, changes)} />
-  ) : null;
+  return changes.length > 0 ? <CartWarning {...describeCartChanges(t, changes)} /> : null;
 }

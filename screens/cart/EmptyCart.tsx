@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
 import StatusMessage from '../../components/StatusMessage';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { CartChange } from '../../utils/cart';
 import { describeCartChanges } from './describeCartChanges';
@@ -12,6 +13,8 @@ import { describeCartChanges } from './describeCartChanges';
 export default function EmptyCart({ changes }: { changes: CartChange[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { title, message } = describeCartChanges(t, changes);
+  useAnnouncement(message);
   const browseButton = (
     <ActionButton
       label={t('cart.browse')}
@@ -30,7 +33,6 @@ export default function EmptyCart({ changes }: { changes: CartChange[] }): React
       </StatusMessage>
     );
   }
-  const { title, message } = describeCartChanges(t, changes);
   return (
     <StatusMessage icon={PackageX} tone="warning" title={title} description={message}>
       {browseButton}

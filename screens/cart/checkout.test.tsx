@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { i18n } from '../../i18n/i18n';
 import { RequestError } from '../../services/ports/RequestError';
 import { MINUTE_MS } from '../../shared/rules/time';
@@ -230,6 +231,35 @@ test('editing the cart removes the error of its previous contents', async () => 
   await pressButton('Decrease quantity');
 
   expect(screen.queryByText(message)).toBeNull();
+});
+
+test.each([
+  ['a timeout', new RequestError('timeout'), 'may already be reserved'],
+  [
+    'a sold-out box',
+    buildRequestError('NOT_ENOUGH_STOCK', { offerId: 'offer-1', remaining: 0 }),
+    'sold out',
+  ],
+])('screen readers announce %s at checkout', async (_, error, expected) => {
+  ports.apiClient.createOrder.mockRejectedValue(error);
+  await renderWithCart();
+
+  await pressButton('Pay with Kaspi');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringContaining(expected),
+  );
+});
+
+test('a successful checkout never reports an unconfirmed order', async () => {
+  await renderWithCart();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await pressButton('Pay with Kaspi');
+
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(
+    expect.stringContaining('may already be reserved'),
+  );
 });
 
 test('a rate-limited checkout says how long to wait', async () => {

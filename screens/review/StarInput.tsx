@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Icon from '../../components/Icon';
 import ThemedText from '../../components/ThemedText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const STAR_VALUES = [1, 2, 3, 4, 5] as const;
 
@@ -17,6 +18,7 @@ interface StarInputProps {
 export default function StarInput({ value, hasError, onChange }: StarInputProps): ReactElement {
   const { t } = useTranslation();
   const selectedStars = STAR_VALUES.find(stars => stars === value);
+  useAnnouncement(hasError ? t('review.starsRequired') : undefined);
   return (
     <View className="items-center gap-1">
       <View role="radiogroup" aria-label={t('review.rating')} className="flex-row">
@@ -40,13 +42,7 @@ export default function StarInput({ value, hasError, onChange }: StarInputProps)
         ))}
       </View>
       {hasError ? (
-        <ThemedText
-          role="alert"
-          aria-live="polite"
-          variant="label"
-          color="danger"
-          className="text-center"
-        >
+        <ThemedText role="alert" variant="label" color="danger" className="text-center">
           {t('review.starsRequired')}
         </ThemedText>
       ) : (

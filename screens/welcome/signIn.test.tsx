@@ -100,6 +100,6 @@ test.each(['SIGN_IN_CODE_INVALID', 'SIGN_IN_CODE_EXPIRED'])(
 
     await enterCode('012345');
 
-    expect(screen.getByLabelText('Verification code')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
   },
 );
