@@ -59,6 +59,8 @@ export function connectOfflineCache(
     if (storageKey && event.type === 'updated' && event.action.type === 'success') {
       const state = dehydrate(queryClient, {
         shouldDehydrateQuery: query => query === event.query,
+        // By default a queued mutation is stored too, and after a restart it blocks its scope.
+        shouldDehydrateMutation: () => false,
         serializeData: truncatePages,
       });
       store.setValue(KEY_PREFIX + storageKey, state).catch(onError);
