@@ -3,8 +3,19 @@ import { HOUR_MS } from '../../../shared/rules/time.ts';
 /** `Intl.DateTimeFormat` is too slow to call per row, so each zone's offset is cached per hour. */
 const cachedOffsets = new Map<string, { hourIndex: number; offsetMinutes: number }>();
 
+/** Each instance holds native memory that the garbage collector does not account for. */
+const cachedFormatters = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    cachedFormatters.get(timeZone) ??
+    new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' });
+  cachedFormatters.set(timeZone, formatter);
+  return formatter;
+}
+
 function calculateUtcOffsetMinutes(timeZone: string, time: Date): number {
-  const text = new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' }).format(time);
+  const text = getFormatter(timeZone).format(time);
   const [, sign, hours = '0', minutes = '0'] = /GMT([+-])(\d\d):(\d\d)/.exec(text) ?? [];
   return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
 }
