@@ -5,6 +5,7 @@ import type { BackofficeLocation, LocationStatus } from '../../../shared/contrac
 import { UserEntity } from '../accounts/entities/user.entity.ts';
 import { DomainError, requireFound } from '../common/domain-error.ts';
 import { fetchPageByTimestamp, mapPage } from '../common/pagination.ts';
+import { OrderDeadlinesService } from '../orders/lifecycle/order-deadlines.service.ts';
 import type { BackofficeLocationQueryDto } from './dto/backoffice-location.dto.ts';
 import { LocationEntity } from './entities/location.entity.ts';
 import { toBackofficeLocation } from './location.mapper.ts';
@@ -23,7 +24,10 @@ async function findOwnerPhones(
 
 @Injectable()
 export class BackofficeLocationsService {
-  constructor(private readonly dataSource: DataSource) {}
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly orderDeadlines: OrderDeadlinesService,
+  ) {}
 
   async listLocations(query: BackofficeLocationQueryDto): Promise<Page<BackofficeLocation>> {
     const builder = this.dataSource.createQueryBuilder(LocationEntity, 'location');
@@ -37,7 +41,9 @@ export class BackofficeLocationsService {
     );
   }
 
-  setStatus(id: string, status: LocationStatus): Promise<BackofficeLocation> {
+  async setStatus(id: string, status: LocationStatus): Promise<BackofficeLocation> {
+    // Whether a missed pickup is refunded depends on the status at its deadline, not the new one.
+    await this.orderDeadlines.closeMissedPickups({ locationId: id });
     return this.dataSource.transaction(async manager => {
       // Account deletion updates this row too, so the owner is read after the lock is held.
       const location = requireFound(

@@ -16,6 +16,7 @@ import { OrderEntity } from '../entities/order.entity.ts';
 import { toPickupWindow } from '../order.mapper.ts';
 import { OrderCancellationsService } from './order-cancellations.service.ts';
 import { OrderPaymentsService } from './order-payments.service.ts';
+import { OrderRefundsService } from './order-refunds.service.ts';
 import { applyOrderEvent, lockOrder } from './order-transitions.ts';
 import { processInBatches } from './process-in-batches.ts';
 
@@ -27,6 +28,7 @@ export class OrderDeadlinesService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly orderPayments: OrderPaymentsService,
+    private readonly orderRefunds: OrderRefundsService,
     private readonly cancellations: OrderCancellationsService,
     private readonly clock: Clock,
   ) {}
@@ -98,6 +100,7 @@ export class OrderDeadlinesService {
     });
     if (isSuspended) {
       await this.cancellations.cancelIfApplicable(id, 'location_suspended');
+      await this.orderRefunds.sendDueRefunds({ orderId: id });
       return;
     }
     await this.dataSource.transaction(async manager => {
