@@ -28,6 +28,8 @@ export interface LocationDetail extends LocationListItem {
   utcOffsetMinutes: number;
   /** Review count per star value. */
   ratingHistogram: Record<1 | 2 | 3 | 4 | 5, number>;
+  /** In the owner's view only: the pin at the latest activation, or null before the first one. */
+  approvedPoint?: Coordinates | null;
 }
 
 export interface BackofficeLocation extends LocationSummary {

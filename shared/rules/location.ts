@@ -1,6 +1,6 @@
 import type { Coordinates } from '../contract/common.ts';
 import type { FieldErrors } from '../contract/errors.ts';
-import type { LocationInput } from '../contract/locations.ts';
+import type { LocationDetail, LocationInput } from '../contract/locations.ts';
 import { calculateDistanceKm, isWithinCity } from './geo.ts';
 import {
   LOCATION_ADDRESS_LENGTH,
@@ -10,7 +10,7 @@ import {
 import { normalizeLine } from './text.ts';
 import { validateTextLength } from './validation.ts';
 
-/** A larger move counts as an address change even when the address text is the same. */
+/** A pin farther from the approved point is an address change, even with the same address text. */
 const MAX_PIN_CORRECTION_KM = 0.2;
 
 type LocationIdentity = Pick<LocationInput, 'name' | 'cityId' | 'address' | 'lat' | 'lon'>;
@@ -29,11 +29,14 @@ export function validateLocation(
 }
 
 /** Returns true when saving `edited` moves an active location back to `pending`. */
-export function requiresReapproval(saved: LocationIdentity, edited: LocationIdentity): boolean {
+export function requiresReapproval(
+  saved: LocationIdentity & Pick<LocationDetail, 'approvedPoint'>,
+  edited: LocationIdentity,
+): boolean {
   return (
     normalizeLine(edited.name) !== saved.name ||
     normalizeLine(edited.address) !== saved.address ||
     edited.cityId !== saved.cityId ||
-    calculateDistanceKm(saved, edited) > MAX_PIN_CORRECTION_KM
+    calculateDistanceKm(saved.approvedPoint ?? saved, edited) > MAX_PIN_CORRECTION_KM
   );
 }

@@ -56,7 +56,9 @@ export class BackofficeLocationsService {
       if (ownerPhone === undefined && status !== 'suspended') {
         throw new DomainError('VALIDATION_FAILED', { fields: { status: { code: 'INVALID' } } });
       }
-      await manager.update(LocationEntity, id, { status });
+      const { lat, lon } = location;
+      const approvedPoint = status === 'active' ? { lat, lon } : location.approvedPoint;
+      await manager.update(LocationEntity, id, { status, approvedPoint });
       return toBackofficeLocation({ ...location, status }, ownerPhone ?? null);
     });
   }

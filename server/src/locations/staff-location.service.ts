@@ -28,7 +28,9 @@ export class StaffLocationService {
   ) {}
 
   async getLocation(userId: string): Promise<LocationDetail> {
-    return this.locations.buildDetail(await this.locations.getOwnLocation(userId));
+    const location = await this.locations.getOwnLocation(userId);
+    const detail = await this.locations.buildDetail(location);
+    return { ...detail, approvedPoint: location.approvedPoint };
   }
 
   async createLocation(userId: string, input: LocationInput): Promise<LocationDetail> {

@@ -20,6 +20,7 @@ export class CreateCatalog1799400000003 implements MigrationInterface {
         address text NOT NULL,
         lat double precision NOT NULL,
         lon double precision NOT NULL,
+        approved_point jsonb,
         photo_url text,
         pickup_note text NOT NULL,
         rating_avg double precision NOT NULL DEFAULT 0,
