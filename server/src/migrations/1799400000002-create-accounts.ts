@@ -25,7 +25,8 @@ export class CreateAccounts1799400000002 implements MigrationInterface {
       CREATE TABLE sessions (
         token_hash bytea PRIMARY KEY,
         user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-        created_at timestamptz(3) NOT NULL
+        created_at timestamptz(3) NOT NULL,
+        renewed_at timestamptz(3)
       );
       CREATE INDEX sessions_user ON sessions (user_id);
 

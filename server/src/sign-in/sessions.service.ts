@@ -1,21 +1,34 @@
 import { hash, randomBytes } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { DAY_MS, HOUR_MS } from '../../../shared/rules/time.ts';
 import { queryPrepared } from '../common/query-prepared.ts';
+import { JobScheduler } from '../jobs/job-scheduler.ts';
 import { Clock } from '../ports/clock.ts';
 import { SessionEntity } from './entities/session.entity.ts';
 
 const TOKEN_BYTES = 32;
+/** Ends the sessions that nobody revokes, as after an offline sign-out or an uninstall. */
+const IDLE_TIMEOUT_MS = 180 * DAY_MS;
+/** Keeps almost every lookup free of writes. */
+const RENEWAL_INTERVAL_MS = DAY_MS;
 
-const SELECT_SESSION_USERS = `
-  SELECT (SELECT user_id FROM sessions WHERE token_hash = requested.hash) AS "userId"
-  FROM unnest($1::bytea[]) WITH ORDINALITY AS requested (hash, position) ORDER BY position`;
+const IDLE_SINCE = 'coalesce(renewed_at, created_at)';
+
+/** `OFFSET 0` keeps each lookup on the primary key instead of a join over the whole table. */
+const SELECT_SESSIONS = `
+  SELECT session.* FROM unnest($1::bytea[]) WITH ORDINALITY AS requested (hash, position)
+  LEFT JOIN LATERAL (
+    SELECT user_id AS "userId", ${IDLE_SINCE} <= $3 AS "needsRenewal"
+    FROM sessions WHERE token_hash = requested.hash AND ${IDLE_SINCE} > $2 OFFSET 0
+  ) session ON true
+  ORDER BY position`;
 
 interface LookupBatch {
   tokenHashes: Buffer[];
-  /** One row for each of `tokenHashes`, in the same order. */
-  rows: Promise<{ userId: string | null }[]>;
+  /** One row for each of `tokenHashes`, in the same order. It has nulls for an invalid token. */
+  rows: Promise<{ userId: string | null; needsRenewal: boolean | null }[]>;
 }
 
 function hashToken(token: string): Buffer {
@@ -23,13 +36,22 @@ function hashToken(token: string): Buffer {
 }
 
 @Injectable()
-export class SessionsService {
+export class SessionsService implements OnModuleInit {
   private pendingBatch?: LookupBatch;
 
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
+    private readonly jobScheduler: JobScheduler,
   ) {}
+
+  onModuleInit(): void {
+    this.jobScheduler.registerJob({
+      name: 'delete-expired-sessions',
+      intervalMs: HOUR_MS,
+      run: () => this.deleteExpiredSessions(),
+    });
+  }
 
   /** Returns the session token. Only its hash is stored. */
   async createSession(manager: EntityManager, userId: string): Promise<string> {
@@ -47,10 +69,15 @@ export class SessionsService {
    * session that was revoked before the call is never found.
    */
   async findUserId(token: string): Promise<string | undefined> {
+    const tokenHash = hashToken(token);
     this.pendingBatch ??= this.createLookupBatch();
-    const index = this.pendingBatch.tokenHashes.push(hashToken(token)) - 1;
-    const rows = await this.pendingBatch.rows;
-    return rows[index]?.userId ?? undefined;
+    const index = this.pendingBatch.tokenHashes.push(tokenHash) - 1;
+    const session = (await this.pendingBatch.rows)[index];
+    if (session?.needsRenewal) {
+      const renewedAt = this.clock.now();
+      await this.dataSource.manager.update(SessionEntity, { tokenHash }, { renewedAt });
+    }
+    return session?.userId ?? undefined;
   }
 
   async revokeSession(token: string): Promise<void> {
@@ -61,8 +88,18 @@ export class SessionsService {
     const tokenHashes: Buffer[] = [];
     const rows: LookupBatch['rows'] = setImmediate().then(() => {
       this.pendingBatch = undefined;
-      return queryPrepared(this.dataSource.manager, SELECT_SESSION_USERS, [tokenHashes]);
+      const nowMs = this.clock.now().getTime();
+      return queryPrepared(this.dataSource.manager, SELECT_SESSIONS, [
+        tokenHashes,
+        new Date(nowMs - IDLE_TIMEOUT_MS),
+        new Date(nowMs - RENEWAL_INTERVAL_MS),
+      ]);
     });
     return { tokenHashes, rows };
+  }
+
+  private async deleteExpiredSessions(): Promise<void> {
+    const cutoff = new Date(this.clock.now().getTime() - IDLE_TIMEOUT_MS);
+    await this.dataSource.query(`DELETE FROM sessions WHERE ${IDLE_SINCE} <= $1`, [cutoff]);
   }
 }

@@ -10,4 +10,8 @@ export class SessionEntity {
 
   @Column('timestamptz')
   createdAt!: Date;
+
+  /** The idle timeout counts from this time, or from `createdAt` while it is null. */
+  @Column('timestamptz', { nullable: true })
+  renewedAt!: Date | null;
 }
