@@ -8,7 +8,7 @@ import type {
 } from '../../../shared/contract/catalog.ts';
 import type { Coordinates, Page } from '../../../shared/contract/common.ts';
 import { CitiesService } from '../cities/cities.service.ts';
-import { DomainError, requireFound } from '../common/domain-error.ts';
+import { createInvalidFieldError, requireFound } from '../common/domain-error.ts';
 import { buildPage, mapPage } from '../common/pagination.ts';
 import { queryPrepared } from '../common/query-prepared.ts';
 import { LocationsService } from '../locations/locations.service.ts';
@@ -40,7 +40,7 @@ export class CatalogService {
 
   async listOffers(userId: string, query: OfferListQueryDto): Promise<Page<CatalogOffer>> {
     if (query.sort === 'distance' && query.direction === 'desc') {
-      throw new DomainError('VALIDATION_FAILED', { fields: { direction: { code: 'INVALID' } } });
+      throw createInvalidFieldError('direction');
     }
     const request = await this.buildRequest(userId, query);
     const page = buildPage(await this.fetchPageRows(request), query.limit, getOfferCursor);

@@ -26,6 +26,10 @@ export class DomainError<Code extends ErrorCode = ErrorCode> extends Error {
   }
 }
 
+export function createInvalidFieldError(fieldName: string): DomainError {
+  return new DomainError('VALIDATION_FAILED', { fields: { [fieldName]: { code: 'INVALID' } } });
+}
+
 export function assertNoFieldErrors<Input>(fields: FieldErrors<Input>): void {
   if (hasFieldErrors(fields)) {
     throw new DomainError('VALIDATION_FAILED', { fields });

@@ -6,8 +6,9 @@ import {
   Logger,
 } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
+import { API_PATHS } from '../../../shared/contract/paths.ts';
 import { isDatabaseUnavailableError } from '../database/database-errors.ts';
-import { DomainError } from './domain-error.ts';
+import { createInvalidFieldError, DomainError } from './domain-error.ts';
 
 function getHttpStatus(error: unknown): number {
   if (error instanceof HttpException) {
@@ -32,7 +33,7 @@ function toDomainError(error: unknown): DomainError {
     return new DomainError('PAYLOAD_TOO_LARGE');
   }
   if (status >= 400 && status < 500) {
-    return new DomainError('VALIDATION_FAILED', { fields: { request: { code: 'INVALID' } } });
+    return createInvalidFieldError('request');
   }
   return new DomainError('INTERNAL_ERROR');
 }
@@ -51,6 +52,13 @@ export function sendErrorResponse(reply: FastifyReply, error: unknown): void {
 @Catch()
 export class ErrorResponseFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
-    sendErrorResponse(host.switchToHttp().getResponse<FastifyReply>(), error);
+    const reply = host.switchToHttp().getResponse<FastifyReply>();
+    // The callback acknowledges any request, and a body parser fails before route filters apply.
+    const isCallback = reply.request.routeOptions.url === API_PATHS.kaspiCallback;
+    if (isCallback && toDomainError(error).status < 500) {
+      reply.status(204).send();
+    } else {
+      sendErrorResponse(reply, error);
+    }
   }
 }

@@ -7,7 +7,7 @@ import {
   type Page,
   type PageQuery,
 } from '../../../shared/contract/common.ts';
-import { DomainError } from './domain-error.ts';
+import { createInvalidFieldError } from './domain-error.ts';
 import { OptionalField } from './dto-fields.ts';
 
 /** Keeps a decoded sort key inside the range of `Date` and `timestamptz`. */
@@ -40,7 +40,7 @@ export function decodeCursor(encoded: string): Cursor {
   const sortKey = Number(sortKeyText);
   const isValid = Math.abs(sortKey) <= MAX_SORT_KEY && isUUID(id);
   if (!isValid) {
-    throw new DomainError('VALIDATION_FAILED', { fields: { cursor: { code: 'INVALID' } } });
+    throw createInvalidFieldError('cursor');
   }
   return { sortKey, id };
 }

@@ -2,7 +2,7 @@ import { createParamDecorator, type ExecutionContext } from '@nestjs/common';
 import { isUUID } from 'class-validator';
 import type { FastifyRequest } from 'fastify';
 import { IDEMPOTENCY_KEY_HEADER } from '../../../shared/contract/common.ts';
-import { DomainError } from './domain-error.ts';
+import { createInvalidFieldError, DomainError } from './domain-error.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -43,9 +43,7 @@ export const IdempotencyKey = createParamDecorator(
   (_data: unknown, context): string | undefined => {
     const key = getRequest(context).headers[IDEMPOTENCY_KEY_HEADER]?.toString();
     if (key !== undefined && !IDEMPOTENCY_KEY_FORMAT.test(key)) {
-      throw new DomainError('VALIDATION_FAILED', {
-        fields: { [IDEMPOTENCY_KEY_HEADER]: { code: 'INVALID' } },
-      });
+      throw createInvalidFieldError(IDEMPOTENCY_KEY_HEADER);
     }
     return key;
   },

@@ -1,7 +1,8 @@
-import { Controller, Delete, Get, HttpCode, HttpStatus, Put } from '@nestjs/common';
+import { Controller, Delete, Get, HttpCode, HttpStatus, Put, Query } from '@nestjs/common';
 import type { Page } from '../../../shared/contract/common.ts';
 import type { LocationListItem } from '../../../shared/contract/locations.ts';
 import { API_PATHS } from '../../../shared/contract/paths.ts';
+import { PageQueryDto } from '../common/pagination.ts';
 import { CurrentUserId, IdParam } from '../common/request-params.ts';
 import { FavoritesService } from './favorites.service.ts';
 
@@ -10,8 +11,11 @@ export class FavoritesController {
   constructor(private readonly favorites: FavoritesService) {}
 
   @Get(API_PATHS.favorites)
-  listFavorites(@CurrentUserId() userId: string): Promise<Page<LocationListItem>> {
-    return this.favorites.listFavorites(userId);
+  listFavorites(
+    @CurrentUserId() userId: string,
+    @Query() query: PageQueryDto,
+  ): Promise<Page<LocationListItem>> {
+    return this.favorites.listFavorites(userId, query);
   }
 
   @Put(API_PATHS.favorite)

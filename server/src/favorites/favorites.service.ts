@@ -4,11 +4,17 @@ import type { Page } from '../../../shared/contract/common.ts';
 import type { LocationListItem } from '../../../shared/contract/locations.ts';
 import { MAX_FAVORITE_COUNT } from '../../../shared/rules/limits.ts';
 import { lockActiveUser } from '../accounts/lock-active-user.ts';
+import { VISIBLE_LOCATION_CONDITION } from '../catalog/visibility-sql.ts';
 import { DomainError } from '../common/domain-error.ts';
-import type { LocationEntity } from '../locations/entities/location.entity.ts';
+import { fetchPageByTimestamp, type PageQueryDto } from '../common/pagination.ts';
+import { LocationEntity } from '../locations/entities/location.entity.ts';
 import { LocationsService } from '../locations/locations.service.ts';
 import { Clock } from '../ports/clock.ts';
 import { FavoriteEntity } from './entities/favorite.entity.ts';
+
+interface JoinedFavorite extends FavoriteEntity {
+  location: LocationEntity;
+}
 
 @Injectable()
 export class FavoritesService {
@@ -18,12 +24,11 @@ export class FavoritesService {
     private readonly clock: Clock,
   ) {}
 
-  /** Returns one page, newest first: the app needs the whole set to mark its cards. */
-  async listFavorites(userId: string): Promise<Page<LocationListItem>> {
-    const locations = await this.selectFavoriteLocations(this.dataSource.manager, userId)
-      .orderBy('favorite.createdAt', 'DESC')
-      .getMany();
-    return { items: await this.locations.buildListItems(locations), nextCursor: null };
+  async listFavorites(userId: string, query: PageQueryDto): Promise<Page<LocationListItem>> {
+    const builder = this.selectFavorites(this.dataSource.manager, userId);
+    const { items, nextCursor } = await fetchPageByTimestamp(builder, 'createdAt', 'DESC', query);
+    const locations = items.map(favorite => favorite.location);
+    return { items: await this.locations.buildListItems(locations), nextCursor };
   }
 
   async addFavorite(userId: string, locationId: string): Promise<void> {
@@ -34,7 +39,7 @@ export class FavoritesService {
       if (await manager.existsBy(FavoriteEntity, { userId, locationId })) {
         return;
       }
-      if ((await this.selectFavoriteLocations(manager, userId).getCount()) >= MAX_FAVORITE_COUNT) {
+      if ((await this.selectFavorites(manager, userId).getCount()) >= MAX_FAVORITE_COUNT) {
         throw new DomainError('FAVORITE_LIMIT_REACHED', { max: MAX_FAVORITE_COUNT });
       }
       await manager.insert(FavoriteEntity, { userId, locationId, createdAt: this.clock.now() });
@@ -46,13 +51,19 @@ export class FavoritesService {
   }
 
   /** A hidden location is neither listed nor counted, because the user could not remove it. */
-  private selectFavoriteLocations(
+  private selectFavorites(
     manager: EntityManager,
     userId: string,
-  ): SelectQueryBuilder<LocationEntity> {
-    return this.locations
-      .selectVisibleLocations(manager)
-      .innerJoin(FavoriteEntity, 'favorite', 'favorite.locationId = location.id')
-      .andWhere('favorite.userId = :userId', { userId });
+  ): SelectQueryBuilder<JoinedFavorite> {
+    return manager
+      .createQueryBuilder<JoinedFavorite>(FavoriteEntity, 'favorite')
+      .innerJoinAndMapOne(
+        'favorite.location',
+        LocationEntity,
+        'location',
+        'location.id = favorite.locationId',
+      )
+      .where({ userId })
+      .andWhere(VISIBLE_LOCATION_CONDITION);
   }
 }

@@ -19,6 +19,7 @@ export class GeocodingController {
     @CurrentUserId() userId: string,
     @Query() query: GeocodeQueryDto,
   ): Promise<Page<GeocodedAddress>> {
-    return { items: await this.geocoding.findAddresses(userId, query), nextCursor: null };
+    const addresses = await this.geocoding.findAddresses(userId, query);
+    return { items: addresses.slice(0, query.limit), nextCursor: null };
   }
 }

@@ -3,7 +3,7 @@ import { DataSource, type EntityManager, In, IsNull } from 'typeorm';
 import type { Page } from '../../../shared/contract/common.ts';
 import type { BackofficeLocation, LocationStatus } from '../../../shared/contract/locations.ts';
 import { UserEntity } from '../accounts/entities/user.entity.ts';
-import { DomainError, requireFound } from '../common/domain-error.ts';
+import { createInvalidFieldError, requireFound } from '../common/domain-error.ts';
 import { fetchPageByTimestamp, mapPage } from '../common/pagination.ts';
 import { OrderDeadlinesService } from '../orders/lifecycle/order-deadlines.service.ts';
 import type { BackofficeLocationQueryDto } from './dto/backoffice-location.dto.ts';
@@ -54,7 +54,7 @@ export class BackofficeLocationsService {
       );
       const ownerPhone = (await findOwnerPhones(manager, [location])).get(location.ownerUserId);
       if (ownerPhone === undefined && status !== 'suspended') {
-        throw new DomainError('VALIDATION_FAILED', { fields: { status: { code: 'INVALID' } } });
+        throw createInvalidFieldError('status');
       }
       const { lat, lon } = location;
       const approvedPoint = status === 'active' ? { lat, lon } : location.approvedPoint;

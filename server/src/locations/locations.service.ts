@@ -59,8 +59,8 @@ export class LocationsService {
     return toLocationDetail(location, counts.get(location.id) ?? 0, offsetMinutes);
   }
 
-  selectVisibleLocations(manager = this.locations.manager): SelectQueryBuilder<LocationEntity> {
-    return manager.createQueryBuilder(LocationEntity, 'location').where(VISIBLE_LOCATION_CONDITION);
+  private selectVisibleLocations(): SelectQueryBuilder<LocationEntity> {
+    return this.locations.createQueryBuilder('location').where(VISIBLE_LOCATION_CONDITION);
   }
 
   private async countLiveOffers(ids: string[]): Promise<Map<string, number>> {

@@ -2,7 +2,7 @@ import type { MultipartValue } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { PHOTO_PURPOSES, type PhotoPurpose } from '../../../shared/contract/photos.ts';
 import { MAX_PHOTO_BYTES } from '../../../shared/rules/limits.ts';
-import { DomainError } from '../common/domain-error.ts';
+import { createInvalidFieldError, DomainError } from '../common/domain-error.ts';
 
 const MULTIPART_LIMITS = { files: 1, fileSize: MAX_PHOTO_BYTES, fields: 4, fieldSize: 100 };
 /** Allows for boundaries, part headers and text fields. */
@@ -25,9 +25,7 @@ export async function receiveUpload(request: FastifyRequest): Promise<Upload> {
         throw new DomainError('PHOTO_TOO_LARGE');
       }
       const isFileSystemError = error instanceof Error && 'syscall' in error;
-      throw isFileSystemError
-        ? error
-        : new DomainError('VALIDATION_FAILED', { fields: { body: { code: 'INVALID' } } });
+      throw isFileSystemError ? error : createInvalidFieldError('body');
     });
   const file = files.find(({ fieldname }) => fieldname === 'file');
   if (!file) {

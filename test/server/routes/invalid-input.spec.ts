@@ -1,6 +1,7 @@
 import { ThrottlerStorage } from '@nestjs/throttler';
 import fc from 'fast-check';
 import { expect, vi } from 'vitest';
+import { API_PATHS } from '../../../shared/contract/paths.ts';
 import {
   buildTarget,
   createScenario,
@@ -145,20 +146,33 @@ test.for(['price', 'pickupStart'])(
   },
 );
 
-test.for(Object.entries(ROUTES).filter(([name]) => !name.startsWith('GET')))(
-  '%s rejects every malformed body',
-  async ([name, route], { scenario }) => {
-    const client = getAuthorizedClient(scenario, route);
-    const { method, path } = buildTarget(name, await route.createRequest(scenario));
+test.for(
+  Object.entries(ROUTES).filter(
+    ([name]) => !name.startsWith('GET') && name !== `POST ${API_PATHS.kaspiCallback}`,
+  ),
+)('%s rejects every malformed body', async ([name, route], { scenario }) => {
+  const client = getAuthorizedClient(scenario, route);
+  const { method, path } = buildTarget(name, await route.createRequest(scenario));
 
-    for (const [contentType, body] of MALFORMED_BODIES) {
-      const headers = { authorization: `Bearer ${client.token}`, 'content-type': contentType };
+  for (const [contentType, body] of MALFORMED_BODIES) {
+    const headers = { authorization: `Bearer ${client.token}`, 'content-type': contentType };
 
-      const response = await fetch(client.baseUrl + path, { method, headers, body });
+    const response = await fetch(client.baseUrl + path, { method, headers, body });
 
-      expect(await response.text(), `${contentType} ${body.slice(0, 20)}`).toMatch(
-        /"code":"(VALIDATION_FAILED|PAYLOAD_TOO_LARGE)"/,
-      );
-    }
-  },
-);
+    expect(await response.text(), `${contentType} ${body.slice(0, 20)}`).toMatch(
+      /"code":"(VALIDATION_FAILED|PAYLOAD_TOO_LARGE)"/,
+    );
+  }
+});
+
+test('the payment callback acknowledges every malformed body', async ({ server }) => {
+  for (const [contentType, body] of MALFORMED_BODIES) {
+    const response = await fetch(server.api.baseUrl + API_PATHS.kaspiCallback, {
+      method: 'POST',
+      headers: { 'content-type': contentType },
+      body,
+    });
+
+    expect(response.status, `${contentType} ${body.slice(0, 20)}`).toBe(204);
+  }
+});

@@ -134,7 +134,7 @@ export const ROUTES = {
     id: (await createReview(scenario)).locationId,
     query: PAGE,
   })),
-  'GET /v1/favorites': defineRoute(allowUsers(200)),
+  'GET /v1/favorites': defineRoute(allowUsers(200), buildPageRequest),
   'PUT /v1/favorites/:id': defineRoute(allowUsers(204), ({ offer }) => ({ id: offer.locationId })),
   'DELETE /v1/favorites/:id': defineRoute(allowUsers(204), ({ offer }) => ({
     id: offer.locationId,
@@ -191,7 +191,7 @@ export const ROUTES = {
   ),
   'PATCH /v1/staff/location': defineRoute(allowAnyStaff(200), () => ({ body: LOCATION })),
   'GET /v1/staff/geocode': defineRoute(allowUsers(200), () => ({
-    query: { ...POSITION, cityId: 'almaty', q: 'Абая 10' },
+    query: { ...PAGE, ...POSITION, cityId: 'almaty', q: 'Абая 10' },
   })),
   'GET /v1/staff/summary': defineRoute(allowAnyStaff(200)),
   'GET /v1/staff/offers': defineRoute(allowAnyStaff(200), buildPageRequest),

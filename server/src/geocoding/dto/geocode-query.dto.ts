@@ -1,3 +1,4 @@
+import { PickType } from '@nestjs/swagger';
 import { Type } from 'class-transformer';
 import type { GeocodeQuery } from '../../../../shared/contract/locations.ts';
 import {
@@ -7,8 +8,10 @@ import {
   OptionalField,
   SingleLineTextField,
 } from '../../common/dto-fields.ts';
+import { PageQueryDto } from '../../common/pagination.ts';
 
-export class GeocodeQueryDto implements GeocodeQuery {
+/** The geocoder returns only its best matches, so there is no `cursor`. */
+export class GeocodeQueryDto extends PickType(PageQueryDto, ['limit']) implements GeocodeQuery {
   @CityIdField()
   cityId!: string;
 

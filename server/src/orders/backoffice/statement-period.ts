@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '../../../../shared/rules/time.ts';
 import { getUtcOffsetMinutes } from '../../cities/utc-offset.ts';
-import { DomainError } from '../../common/domain-error.ts';
+import { createInvalidFieldError } from '../../common/domain-error.ts';
 
 const ACCOUNTING_TIME_ZONE = 'Asia/Almaty';
 
@@ -26,7 +26,7 @@ function parseBoundary(text: string, dayOffset: number): Date {
 export function parseStatementPeriod(from: string, to: string): StatementPeriod {
   const period = { start: parseBoundary(from, 0), end: parseBoundary(to, 1) };
   if (period.end <= period.start) {
-    throw new DomainError('VALIDATION_FAILED', { fields: { to: { code: 'INVALID' } } });
+    throw createInvalidFieldError('to');
   }
   return period;
 }
