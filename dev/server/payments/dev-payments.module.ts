@@ -2,7 +2,7 @@ import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
-import { OrdersModule } from '../../../server/src/orders/orders.module.ts';
+import { OrderLifecycleModule } from '../../../server/src/orders/lifecycle/order-lifecycle.module.ts';
 import { PaymentsModule } from '../../../server/src/payments/payments.module.ts';
 import { DevPorts } from '../dev-ports.ts';
 import { DevPaymentsController } from './dev-payments.controller.ts';
@@ -10,7 +10,7 @@ import { DevPaymentsService } from './dev-payments.service.ts';
 import { PaymentPageController } from './payment-page.controller.ts';
 
 @Module({
-  imports: [OrdersModule, PaymentsModule],
+  imports: [OrderLifecycleModule, PaymentsModule],
   controllers: [DevPaymentsController, PaymentPageController],
   providers: [DevPaymentsService],
   exports: [DevPaymentsService],

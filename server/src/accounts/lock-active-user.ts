@@ -1,17 +1,17 @@
-import { type EntityManager, IsNull } from 'typeorm';
+import type { EntityManager } from 'typeorm';
 import { DomainError } from '../common/domain-error.ts';
-import { UserEntity } from './entities/user.entity.ts';
+import { queryPrepared } from '../common/query-prepared.ts';
 
 /**
  * Serializes the transactions of one user. Throws `UNAUTHENTICATED` when the user requested
  * deletion after the current request was authenticated.
  */
 export async function lockActiveUser(manager: EntityManager, userId: string): Promise<void> {
-  const user = await manager.findOne(UserEntity, {
-    select: { id: true },
-    where: { id: userId, deletionRequestedAt: IsNull() },
-    lock: { mode: 'for_no_key_update' },
-  });
+  const [user] = await queryPrepared(
+    manager,
+    'SELECT id FROM users WHERE id = $1 AND deletion_requested_at IS NULL FOR NO KEY UPDATE',
+    [userId],
+  );
   if (!user) {
     throw new DomainError('UNAUTHENTICATED');
   }

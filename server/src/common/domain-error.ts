@@ -3,6 +3,7 @@ import type {
   ErrorDetailsByCode,
   FieldErrors,
 } from '../../../shared/contract/errors.ts';
+import { SECOND_MS } from '../../../shared/rules/time.ts';
 import { hasFieldErrors } from '../../../shared/rules/validation.ts';
 import { ERROR_DEFINITIONS } from './error-definitions.ts';
 
@@ -28,6 +29,12 @@ export class DomainError<Code extends ErrorCode = ErrorCode> extends Error {
 
 export function createInvalidFieldError(fieldName: string): DomainError {
   return new DomainError('VALIDATION_FAILED', { fields: { [fieldName]: { code: 'INVALID' } } });
+}
+
+export function createRateLimitError(retryAfterMs: number): DomainError {
+  return new DomainError('RATE_LIMITED', {
+    retryAfterSeconds: Math.ceil(retryAfterMs / SECOND_MS),
+  });
 }
 
 export function assertNoFieldErrors<Input>(fields: FieldErrors<Input>): void {

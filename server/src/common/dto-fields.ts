@@ -6,6 +6,8 @@ import { normalizeLine, normalizeText } from '../../../shared/rules/text.ts';
 /** Requires an explicit offset: a local time would depend on the server's time zone. */
 const ZONED_TIMESTAMP = /^2\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
 
+const DATE_OR_TIMESTAMP = new RegExp(`^2\\d{3}-\\d\\d-\\d\\d$|${ZONED_TIMESTAMP.source}`);
+
 /** Allows an absent field. Unlike `IsOptional`, it still rejects null. */
 export function OptionalField(): PropertyDecorator {
   return ValidateIf((_object, value) => value !== undefined);
@@ -33,7 +35,7 @@ export function CityIdField(): PropertyDecorator {
 }
 
 /** Converts other standard spellings, such as `2030-01-07 19:00+0500`, to the one `Date` defines. */
-export function normalizeTimestamp(text: string): string {
+function normalizeTimestamp(text: string): string {
   return text
     .trim()
     .toUpperCase()
@@ -41,12 +43,20 @@ export function normalizeTimestamp(text: string): string {
     .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
 }
 
-export function TimestampField(): PropertyDecorator {
+function Iso8601Field(format: RegExp): PropertyDecorator {
   return applyDecorators(
     NormalizedStringField(normalizeTimestamp),
-    Matches(ZONED_TIMESTAMP),
+    Matches(format),
     IsISO8601({ strict: true }),
   );
+}
+
+export function TimestampField(): PropertyDecorator {
+  return Iso8601Field(ZONED_TIMESTAMP);
+}
+
+export function DateOrTimestampField(): PropertyDecorator {
+  return Iso8601Field(DATE_OR_TIMESTAMP);
 }
 
 export function LatitudeField(): PropertyDecorator {

@@ -1,6 +1,5 @@
 import type { FindOptionsWhere, Repository } from 'typeorm';
-import { SECOND_MS } from '../../../shared/rules/time.ts';
-import { DomainError } from './domain-error.ts';
+import { createRateLimitError } from './domain-error.ts';
 
 /** At most `maxCount` rows that match `where` can be created in any period of `periodMs`. */
 interface RowQuota<Entity> {
@@ -34,8 +33,6 @@ export async function assertWithinQuotas<Entity extends { createdAt: Date }>(
     }
   }
   if (retryAfterMs > 0) {
-    throw new DomainError('RATE_LIMITED', {
-      retryAfterSeconds: Math.ceil(retryAfterMs / SECOND_MS),
-    });
+    throw createRateLimitError(retryAfterMs);
   }
 }

@@ -2,7 +2,7 @@ import 'reflect-metadata';
 import { Expose, Type } from 'class-transformer';
 import { IsIn, IsInt, IsOptional, IsString, Matches, Max, Min } from 'class-validator';
 
-/** Settings common to every entry point. Property names are the environment variable names. */
+/** Config common to every entry point. Property names are the environment variable names. */
 export class ServerConfig {
   @Expose()
   @Matches(/^postgres(ql)?:\/\//, { message: '$property must be a postgres:// URL' })

@@ -1,11 +1,11 @@
 import { Module } from '@nestjs/common';
-import { OrdersModule } from '../orders/orders.module.ts';
+import { OrderLifecycleModule } from '../orders/lifecycle/order-lifecycle.module.ts';
 import { AccountErasureService } from './account-erasure.service.ts';
 import { DeletionController } from './deletion.controller.ts';
 import { DeletionService } from './deletion.service.ts';
 
 @Module({
-  imports: [OrdersModule],
+  imports: [OrderLifecycleModule],
   controllers: [DeletionController],
   providers: [DeletionService, AccountErasureService],
 })

@@ -7,6 +7,5 @@ import { FavoritesService } from './favorites.service.ts';
   imports: [LocationsModule],
   controllers: [FavoritesController],
   providers: [FavoritesService],
-  exports: [FavoritesService],
 })
 export class FavoritesModule {}

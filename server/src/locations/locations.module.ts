@@ -20,6 +20,6 @@ import { StaffLocationService } from './staff-location.service.ts';
   ],
   controllers: [LocationsController, StaffLocationController, BackofficeLocationsController],
   providers: [LocationsService, StaffLocationService, BackofficeLocationsService],
-  exports: [LocationsService, StaffLocationService, BackofficeLocationsService],
+  exports: [LocationsService],
 })
 export class LocationsModule {}

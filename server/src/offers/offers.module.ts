@@ -11,6 +11,5 @@ import { StaffOffersController } from './staff-offers.controller.ts';
   imports: [CitiesModule, LocationsModule, OrderLifecycleModule, PhotosModule],
   controllers: [StaffOffersController],
   providers: [OffersService, OfferExpiryService],
-  exports: [OffersService],
 })
 export class OffersModule {}

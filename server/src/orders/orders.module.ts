@@ -32,6 +32,5 @@ import { StaffOrdersService } from './staff/staff-orders.service.ts';
     BackofficeOrdersService,
     StatementService,
   ],
-  exports: [BuyerOrdersService, CheckoutService, OrderLifecycleModule, StaffOrdersService],
 })
 export class OrdersModule {}

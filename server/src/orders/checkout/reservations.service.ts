@@ -3,8 +3,8 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import type { OrderInput } from '../../../../shared/contract/orders.ts';
 import { MAX_UNPAID_ORDER_COUNT, RESERVATION_TTL_MS } from '../../../../shared/rules/limits.ts';
-import { SECOND_MS } from '../../../../shared/rules/time.ts';
-import { DomainError, requireFound } from '../../common/domain-error.ts';
+import { lockActiveUser } from '../../accounts/lock-active-user.ts';
+import { createRateLimitError, DomainError, requireFound } from '../../common/domain-error.ts';
 import { queryPrepared } from '../../common/query-prepared.ts';
 import { buildSelectList } from '../../database/build-select-list.ts';
 import { Clock } from '../../ports/clock.ts';
@@ -44,10 +44,7 @@ function assertWithinOrderLimits(buyerState: BuyerState, now: Date): void {
     throw new DomainError('TOO_MANY_UNPAID_ORDERS');
   }
   if (buyerState.recentUnpaidOrderCount >= MAX_RECENT_UNPAID_ORDER_COUNT) {
-    const retryAfterMs = buyerState.quotaResetsAt.getTime() - now.getTime();
-    throw new DomainError('RATE_LIMITED', {
-      retryAfterSeconds: Math.ceil(retryAfterMs / SECOND_MS),
-    });
+    throw createRateLimitError(buyerState.quotaResetsAt.getTime() - now.getTime());
   }
 }
 
@@ -84,7 +81,7 @@ export class ReservationsService {
         ? null
         : hash('sha256', `${buyerId}:${idempotencyKey}`, 'buffer');
     return this.dataSource.transaction(async manager => {
-      await this.lockBuyer(manager, buyerId);
+      await lockActiveUser(manager, buyerId);
       const buyerState = await this.getBuyerState(manager, buyerId, idempotencyHash);
       if (buyerState.replayedOrderId !== null) {
         const order = await manager.findOneByOrFail(OrderEntity, {
@@ -101,19 +98,7 @@ export class ReservationsService {
     });
   }
 
-  /** Serializes the buyer's checkouts with each other and with account deletion. */
-  private async lockBuyer(manager: EntityManager, buyerId: string): Promise<void> {
-    const [buyer] = await queryPrepared(
-      manager,
-      'SELECT id FROM users WHERE id = $1 AND deletion_requested_at IS NULL FOR NO KEY UPDATE',
-      [buyerId],
-    );
-    if (!buyer) {
-      throw new DomainError('UNAUTHENTICATED');
-    }
-  }
-
-  /** Separate from `lockBuyer`: a statement does not see rows committed while it awaits a lock. */
+  /** Separate from the buyer's lock: a statement misses rows committed while it awaits a lock. */
   private async getBuyerState(
     manager: EntityManager,
     buyerId: string,

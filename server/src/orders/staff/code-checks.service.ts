@@ -5,8 +5,8 @@ import {
   getCollectionDeadline,
   getCollectionStart,
 } from '../../../../shared/rules/pickup-window.ts';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../../shared/rules/time.ts';
-import { DomainError } from '../../common/domain-error.ts';
+import { DAY_MS, MINUTE_MS } from '../../../../shared/rules/time.ts';
+import { createRateLimitError, DomainError } from '../../common/domain-error.ts';
 import { Clock } from '../../ports/clock.ts';
 import { CodeCheckLimitEntity } from '../entities/code-check-limit.entity.ts';
 import { OrderEntity } from '../entities/order.entity.ts';
@@ -39,8 +39,7 @@ function assertCollectable(order: OrderEntity, now: Date): void {
 
 function assertWithinLimit({ failureCount, resetsAt }: CodeCheckLimitEntity, now: Date): void {
   if (failureCount >= MAX_FAILURE_COUNT) {
-    const retryAfterSeconds = Math.ceil((resetsAt.getTime() - now.getTime()) / SECOND_MS);
-    throw new DomainError('RATE_LIMITED', { retryAfterSeconds });
+    throw createRateLimitError(resetsAt.getTime() - now.getTime());
   }
 }
 
