@@ -2,8 +2,11 @@ import { expect, vi } from 'vitest';
 import { ORDER_STATUSES } from '../../shared/contract/orders.ts';
 import { BackofficeLocationsService } from '../../server/src/locations/backoffice-locations.service.ts';
 import { CodeChecksService } from '../../server/src/orders/staff/code-checks.service.ts';
-import { toAlmatyTime } from '../../test/setup/api-driver.ts';
-import { test } from '../../test/setup/test-server.ts';
+import { TEST_START_TIME, toAlmatyTime } from '../../test/setup/api-driver.ts';
+import { createTestDatabase } from '../../test/setup/test-database.ts';
+import { startTestServer, test as emptyDatabaseTest } from '../../test/setup/test-server.ts';
+import { copyDatabase, dropDatabase } from '../server/database-admin.ts';
+import { DevPorts } from '../server/dev-ports.ts';
 import { TEST_BUYER, TEST_STAFF } from '../test-logins.ts';
 import { TEST_BAKERY } from './content/test-locations.ts';
 import { seedDemoData } from './seed-demo-data.ts';
@@ -19,6 +22,28 @@ const TABLES = [
   'favorites',
   'support_messages',
 ];
+
+/** The first start runs once per file. Each test restarts the server on a copy of its database. */
+const test = emptyDatabaseTest.extend({
+  seededDatabaseUrl: [
+    async ({}, use) => {
+      const databaseUrl = await createTestDatabase();
+      const ports = new DevPorts();
+      ports.clock.setTime(new Date(TEST_START_TIME));
+      const { app } = await startTestServer(databaseUrl, ports);
+      await seedDemoData(app, ports);
+      await app.close();
+      await use(databaseUrl);
+      await dropDatabase(databaseUrl);
+    },
+    { scope: 'file' },
+  ],
+  databaseUrl: async ({ seededDatabaseUrl, task }, use) => {
+    const databaseUrl = await copyDatabase(seededDatabaseUrl, task.id);
+    await use(databaseUrl);
+    await dropDatabase(databaseUrl);
+  },
+});
 
 function countRows(dataSource) {
   const columns = TABLES.map(table => `(SELECT count(*) FROM ${table}) AS ${table}`);
@@ -36,7 +61,6 @@ async function listAvailableSlots(buyer, cityId: string, now: string) {
 }
 
 test('a second run adds nothing', async ({ server, ports, dataSource }) => {
-  await seedDemoData(server.app, ports);
   const expectedCounts = await countRows(dataSource);
 
   await seedDemoData(server.app, ports);
@@ -70,7 +94,6 @@ test('a start days later gives the test buyer one order to collect', async ({
   ports,
   api,
 }) => {
-  await seedDemoData(server.app, ports);
   ports.clock.setTime(new Date(toAlmatyTime('03:20', 4)));
 
   await seedDemoData(server.app, ports);
@@ -80,7 +103,6 @@ test('a start days later gives the test buyer one order to collect', async ({
 });
 
 test('offers that a developer added or paused stay unchanged', async ({ server, ports, api }) => {
-  await seedDemoData(server.app, ports);
   const staff = await api.signIn(TEST_STAFF);
   const [seededOffer] = (await staff.get('/v1/staff/offers')).items;
   await staff.post(`/v1/staff/offers/${seededOffer.id}/pause`);
@@ -92,33 +114,33 @@ test('offers that a developer added or paused stay unchanged', async ({ server, 
   expect(await staff.get('/v1/staff/offers')).toEqual(expectedOffers);
 });
 
-test('a run completes the steps that interrupted runs left undone', async ({
-  server,
-  ports,
-  api,
-  dataSource,
-}) => {
-  const { app } = server;
-  const activation = vi.spyOn(app.get(BackofficeLocationsService), 'setStatus').mockResolvedValue();
-  await seedLocations({
-    app,
-    ports,
-    manager: dataSource.manager,
-    nowMs: ports.clock.now().getTime(),
-  });
-  activation.mockRestore();
-  vi.spyOn(app.get(CodeChecksService), 'collectOrder').mockRejectedValueOnce(
-    new Error('Interrupted'),
-  );
-  await expect(seedDemoData(app, ports)).rejects.toThrow('Interrupted');
+emptyDatabaseTest(
+  'a run completes the steps that interrupted runs left undone',
+  async ({ server, ports, api, dataSource }) => {
+    const { app } = server;
+    const activation = vi
+      .spyOn(app.get(BackofficeLocationsService), 'setStatus')
+      .mockResolvedValue();
+    await seedLocations({
+      app,
+      ports,
+      manager: dataSource.manager,
+      nowMs: ports.clock.now().getTime(),
+    });
+    activation.mockRestore();
+    vi.spyOn(app.get(CodeChecksService), 'collectOrder').mockRejectedValueOnce(
+      new Error('Interrupted'),
+    );
+    await expect(seedDemoData(app, ports)).rejects.toThrow('Interrupted');
 
-  await seedDemoData(server.app, ports);
+    await seedDemoData(server.app, ports);
 
-  expect(await (await api.signIn(TEST_STAFF)).get('/v1/staff/location')).toMatchObject({
-    status: 'active',
-    ratingCount: TEST_BAKERY.reviewStars.length,
-  });
-});
+    expect(await (await api.signIn(TEST_STAFF)).get('/v1/staff/location')).toMatchObject({
+      status: 'active',
+      ratingCount: TEST_BAKERY.reviewStars.length,
+    });
+  },
+);
 
 test('deleted test accounts are created again with their history', async ({
   server,
@@ -126,7 +148,6 @@ test('deleted test accounts are created again with their history', async ({
   api,
   dataSource,
 }) => {
-  await seedDemoData(server.app, ports);
   // Paid orders block deletion until their windows end.
   await api.setClock(toAlmatyTime('12:00', 1));
   for (const login of [TEST_BUYER, TEST_STAFF]) {

@@ -43,6 +43,17 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   }
 }
 
+/** Returns the URL of the copy. The source database must have no open connections. */
+export async function copyDatabase(sourceUrl: string, nameSuffix: string): Promise<string> {
+  const sourceName = getDatabaseName(sourceUrl);
+  const name = `${sourceName}_${nameSuffix}`;
+  await queryMaintenanceDatabase(
+    sourceUrl,
+    `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE ${pg.escapeIdentifier(sourceName)}`,
+  );
+  return replaceDatabaseName(sourceUrl, name);
+}
+
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
   await queryMaintenanceDatabase(databaseUrl, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);

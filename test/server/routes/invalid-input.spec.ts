@@ -2,17 +2,12 @@ import { ThrottlerStorage } from '@nestjs/throttler';
 import fc from 'fast-check';
 import { expect, vi } from 'vitest';
 import { API_PATHS } from '../../../shared/contract/paths.ts';
-import {
-  buildTarget,
-  createScenario,
-  getAuthorizedClient,
-  sendRequest,
-  test,
-} from './route-fixtures.ts';
+import { buildTarget, getAuthorizedClient, sendRequest, test } from './route-fixtures.ts';
 import { ROUTES } from './route-table.ts';
 
 const SEED = 20300107;
 const UNKNOWN_ID = '3f2b8c1e-7a4d-4e9b-8c2a-5d6e7f801234';
+const CONFLICT_STATUSES = [409, 429];
 
 const INVALID_VALUES = [
   ...[
@@ -106,8 +101,7 @@ test.beforeEach(({ server }) => {
 test.for(Object.entries(ROUTES))(
   'no invalid value causes a server error on %s',
   { timeout: 180_000 },
-  async ([name, route], { server }) => {
-    let scenario = await createScenario(server.api);
+  async ([name, route], { scenario }) => {
     let request = await route.createRequest(scenario);
     const sendMutation = ({ path, value }) =>
       sendRequest(getAuthorizedClient(scenario, route), name, replaceValue(request, path, value));
@@ -116,12 +110,16 @@ test.for(Object.entries(ROUTES))(
 
     for (const mutation of listMutations(request)) {
       let { status } = await sendMutation(mutation);
-      if (hasChangedState && [409, 429].includes(status)) {
-        // An accepted mutation consumed the request, so this one needs fresh state.
-        scenario = await createScenario(server.api);
-        request = await route.createRequest(scenario);
+      // An accepted mutation can consume the request or a quota of the buyer.
+      if (hasChangedState && CONFLICT_STATUSES.includes(status)) {
         hasChangedState = false;
+        request = await route.createRequest(scenario);
         ({ status } = await sendMutation(mutation));
+        if (CONFLICT_STATUSES.includes(status)) {
+          scenario.buyer = await scenario.api.signIn();
+          request = await route.createRequest(scenario);
+          ({ status } = await sendMutation(mutation));
+        }
       }
       hasChangedState ||= status < 300;
       if (status >= 500) {
