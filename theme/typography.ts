@@ -38,8 +38,9 @@ export const TEXT_STYLES = StyleSheet.create({
     textTransform: 'uppercase',
   },
   footnote: { fontFamily: medium, fontSize: 11, lineHeight: 14 },
-  number: { fontFamily: bold, fontSize: 15, lineHeight: 20, ...tabularDigits },
-  numberLarge: { fontFamily: bold, fontSize: 20, lineHeight: 26, ...tabularDigits },
+  countdown: { fontFamily: bold, fontSize: 15, lineHeight: 20, ...tabularDigits },
+  number: { fontFamily: bold, fontSize: 15, lineHeight: 20 },
+  numberLarge: { fontFamily: bold, fontSize: 20, lineHeight: 26 },
   numberDisplay: { fontFamily: bold, fontSize: 40, lineHeight: 50, ...tabularDigits },
 });
 

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { toAlmatyTime } from '../setup/api-driver.ts';
-import { getButton, getOfferCards, readVisibleTitles } from './support/catalog-steps.ts';
+import { getOfferCards, readVisibleTitles } from './support/catalog-steps.ts';
+import { getButtonContaining } from './support/locators.ts';
 import { openApp, test as baseTest } from './support/fixtures.ts';
 
 const OFFER_COUNT = 30;
@@ -69,7 +70,7 @@ test('the scroll position survives a detail screen and a removed row above', asy
 
   await card.click();
   await sellOut(api, offers[0]);
-  await getButton(page, 'Back').click();
+  await getButtonContaining(page, 'Back').click();
 
   await expect(page.getByText(`${OFFER_COUNT - 1} boxes`)).toBeAttached();
   await expect.poll(async () => (await card.boundingBox()).y).toBeCloseTo(expectedY, -1);
@@ -91,6 +92,6 @@ test('a new search starts at the top', async ({ page, offers }) => {
 
   await page.getByRole('searchbox').fill('бокс');
 
-  await expect(getButton(page, 'Sort:')).toBeInViewport();
+  await expect(getButtonContaining(page, 'Sort:')).toBeInViewport();
   await expect(getOfferCards(page, offers[0].title)).toBeInViewport();
 });

@@ -3,11 +3,11 @@ import { toAlmatyTime } from '../setup/api-driver.ts';
 import { uploadPhoto } from '../setup/test-photos.ts';
 import {
   EMPTY_CATALOG_MESSAGE,
-  getButton,
   getOfferCards,
   grantPosition,
   readVisibleTitles,
 } from './support/catalog-steps.ts';
+import { getButtonContaining } from './support/locators.ts';
 import { blockApi, openApp, test, unblockApi } from './support/fixtures.ts';
 
 const NEAREST = 'Тәтті бокс';
@@ -80,7 +80,7 @@ test('links to a matching location that has no offers', async ({ page, api }) =>
   await openApp(page, await api.signIn());
 
   await page.getByRole('searchbox').fill('шанырак');
-  await getButton(page, 'Шаңырақ').click();
+  await getButtonContaining(page, 'Шаңырақ').click();
 
   await expect(page).toHaveURL(`/locations/${location.id}`);
 });
@@ -107,7 +107,7 @@ test('each filter narrows the list until its chip is removed', async ({ page, ap
   await grantPosition(page);
   await openCatalog(page, api);
   await expectTitles(page, [NEAREST, EARLIEST, CHEAPEST]);
-  await getButton(page, 'Add to favourites: Наубай').click();
+  await getButtonContaining(page, 'Add to favourites: Наубай').click();
 
   for (const [label, expectedTitle] of [
     ['Available now', EARLIEST],
@@ -118,12 +118,12 @@ test('each filter narrows the list until its chip is removed', async ({ page, ap
     ['Within 1 km', NEAREST],
     ['Favourites only', NEAREST],
   ]) {
-    await getButton(page, 'Filters').click();
+    await getButtonContaining(page, 'Filters').click();
     await page.getByRole('checkbox', { name: label }).click();
-    await getButton(page, 'Show 1 box').click();
+    await getButtonContaining(page, 'Show 1 box').click();
     await expectTitles(page, [expectedTitle]);
 
-    await getButton(page, 'Remove filter').filter({ hasText: label }).click();
+    await getButtonContaining(page, 'Remove filter').filter({ hasText: label }).click();
     await expect(getOfferCards(page)).toHaveCount(3);
   }
 });
@@ -132,10 +132,10 @@ test('filters by a price range as people type it', async ({ page, api }) => {
   await publishThreeOffers(api);
   await openCatalog(page, api);
 
-  await getButton(page, 'Filters').click();
+  await getButtonContaining(page, 'Filters').click();
   await page.getByRole('textbox', { name: 'Price from' }).fill('1 000');
   await page.getByRole('textbox', { name: 'Price up to' }).fill('1500 ₸');
-  await getButton(page, 'Show 1 box').click();
+  await getButtonContaining(page, 'Show 1 box').click();
 
   await expectTitles(page, [NEAREST]);
 });
@@ -143,7 +143,7 @@ test('filters by a price range as people type it', async ({ page, api }) => {
 test('dragging the filter sheet down discards its draft', async ({ page, api }) => {
   await publishThreeOffers(api);
   await openCatalog(page, api);
-  await getButton(page, 'Filters').click();
+  await getButtonContaining(page, 'Filters').click();
   await page.getByRole('checkbox', { name: 'Tomorrow' }).click();
 
   await page.getByRole('heading', { name: 'Filters' }).hover();
@@ -152,7 +152,7 @@ test('dragging the filter sheet down discards its draft', async ({ page, api }) 
   await page.mouse.up();
 
   await expect(page.getByRole('heading', { name: 'Filters' })).toBeHidden();
-  await expect(getButton(page, 'Remove filter')).toBeHidden();
+  await expect(getButtonContaining(page, 'Remove filter')).toBeHidden();
 });
 
 test('sorts by distance, price and pickup start', async ({ page, api }) => {
@@ -165,7 +165,7 @@ test('sorts by distance, price and pickup start', async ({ page, api }) => {
     ['Earliest pickup', [EARLIEST, NEAREST, CHEAPEST]],
     ['Nearest first', [NEAREST, EARLIEST, CHEAPEST]],
   ]) {
-    await getButton(page, 'Sort:').click();
+    await getButtonContaining(page, 'Sort:').click();
     await page.getByRole('radio', { name: label }).click();
     await expectTitles(page, expectedTitles);
   }
@@ -176,9 +176,9 @@ test('shows distances once the user shares the position', async ({ page, api }) 
   await openCatalog(page, api);
   await expect(getOfferCards(page, NEAREST)).not.toContainText('400 m');
 
-  await getButton(page, 'See what is near you').click();
+  await getButtonContaining(page, 'See what is near you').click();
   await grantPosition(page);
-  await getButton(page, 'Use my location').click();
+  await getButtonContaining(page, 'Use my location').click();
 
   await expect(getOfferCards(page, NEAREST)).toContainText('400 m');
   await expectTitles(page, [NEAREST, EARLIEST, CHEAPEST]);
@@ -189,12 +189,12 @@ test('a favorite appears on another device', async ({ page, api, openPage }) => 
   await api.publishOffer(await api.createStaff());
   await openApp(page, buyer);
 
-  await getButton(page, 'Add to favourites: Тәтті нан').click();
+  await getButtonContaining(page, 'Add to favourites: Тәтті нан').click();
   await expect.poll(async () => (await buyer.get('/v1/favorites')).items).toHaveLength(1);
 
   const otherPage = await openPage();
   await openApp(otherPage, buyer, '/favorites');
-  await expect(getButton(otherPage, /^Тәтті нан/)).toContainText('1 box');
+  await expect(getButtonContaining(otherPage, /^Тәтті нан/)).toContainText('1 box');
 });
 
 test('swipes between the photos of an offer', async ({ page, api }) => {
@@ -252,6 +252,6 @@ test.describe('offline cold start', () => {
     await getOfferCards(page, NEAREST).click();
 
     await expect(page.getByRole('heading', { name: NEAREST })).toBeVisible();
-    await expect(getButton(page, 'Add to cart')).toBeDisabled();
+    await expect(getButtonContaining(page, 'Add to cart')).toBeDisabled();
   });
 });

@@ -4,12 +4,12 @@ import {
   choosePaymentOutcome,
   expectPickupCode,
   fillCart,
-  getButton,
   getVisibleText,
-  loseNextOrderResponse,
   payForCart,
   test,
 } from './support/order-steps.ts';
+import { dropNextResponse } from './support/fixtures.ts';
+import { getButton } from './support/locators.ts';
 
 async function listOrders(buyer) {
   return (await buyer.get('/v1/orders')).items;
@@ -143,7 +143,7 @@ test('a lost response and a restart lead to one order of the last boxes', async 
 }) => {
   const offer = await api.publishOffer(staff, { stockTotal: 2 });
   await fillCart(page, buyer, offer, 2);
-  await loseNextOrderResponse(page);
+  await dropNextResponse(page, '**/v1/orders');
   await getButton(page, 'Pay with Kaspi').click();
   await expect(page.getByText('We could not confirm your order')).toBeVisible();
 
@@ -161,7 +161,7 @@ test('paying from the order list after a lost response empties the cart', async 
   offer,
 }) => {
   await fillCart(page, buyer, offer);
-  await loseNextOrderResponse(page);
+  await dropNextResponse(page, '**/v1/orders');
   await getButton(page, 'Pay with Kaspi').click();
 
   await page.getByRole('tab', { name: 'Orders' }).click();

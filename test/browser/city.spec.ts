@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { generatePhone } from '../setup/api-driver.ts';
-import { EMPTY_CATALOG_MESSAGE, getButton, getOfferCards } from './support/catalog-steps.ts';
+import { EMPTY_CATALOG_MESSAGE, getOfferCards } from './support/catalog-steps.ts';
+import { getButtonContaining } from './support/locators.ts';
 import { openApp, test } from './support/fixtures.ts';
 import { signInBySms } from './support/sign-in-steps.ts';
 
@@ -12,7 +13,7 @@ test('acceptance check 1: sign-in suggests Almaty and the catalog is empty', asy
 
   await expect(page.getByRole('group', { name: 'Suggested city' })).toContainText('Almaty');
   await expect(page.getByRole('radio')).toHaveCount(20);
-  await getButton(page, 'Yes, this is my city').click();
+  await getButtonContaining(page, 'Yes, this is my city').click();
 
   await expect(page.getByText(EMPTY_CATALOG_MESSAGE)).toBeVisible();
 });
@@ -40,15 +41,15 @@ test('changing the city empties a cart from the old city after confirmation', as
   await api.publishOffer(await api.createStaff());
   await openApp(page, buyer);
   await getOfferCards(page).click();
-  await getButton(page, 'Add to cart').click();
-  await getButton(page, 'Back').click();
+  await getButtonContaining(page, 'Add to cart').click();
+  await getButtonContaining(page, 'Back').click();
 
-  await getButton(page, 'Almaty. Change city').click();
+  await getButtonContaining(page, 'Almaty. Change city').click();
   await page.getByRole('radio', { name: 'Astana' }).click();
   await expect(page.getByText('Your cart has 1 box from another city.')).toBeVisible();
-  await getButton(page, /^Change city/).click();
+  await getButtonContaining(page, /^Change city/).click();
 
-  await expect(getButton(page, 'Astana. Change city')).toBeVisible();
+  await expect(getButtonContaining(page, 'Astana. Change city')).toBeVisible();
   await expect(page.getByText(EMPTY_CATALOG_MESSAGE)).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Cart', exact: true })).toBeVisible();
   expect(await buyer.get('/v1/me')).toMatchObject({ cityId: 'astana' });
@@ -63,6 +64,6 @@ test('a deactivated city leads to the city list', async ({ page, api }) => {
   await page.reload();
 
   await expect(page.getByText('City unavailable')).toBeVisible();
-  await getButton(page, /^Change city/).click();
+  await getButtonContaining(page, /^Change city/).click();
   await expect(page.getByRole('radio')).toHaveCount(19);
 });

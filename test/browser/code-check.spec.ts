@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { toAlmatyTime } from '../setup/api-driver.ts';
-import { openApp, test } from './support/fixtures.ts';
-import { dropNextResponse, getButton, showQrCode, typePickupCode } from './support/staff-steps.ts';
+import { dropNextResponse, openApp, test } from './support/fixtures.ts';
+import { showQrCode, typePickupCode } from './support/staff-steps.ts';
+import { getButton } from './support/locators.ts';
 
 /** Opens Code check at `time`, with one paid order for 19:00–20:00. */
 async function openCodeCheck(page, api, time = '19:10') {

@@ -4,7 +4,8 @@ import { payForCart } from './support/order-steps.ts';
 import { getOfferCards } from './support/catalog-steps.ts';
 import { openApp, test } from './support/fixtures.ts';
 import { signInBySms } from './support/sign-in-steps.ts';
-import { getButton, publishOfferInEditor, typePickupCode } from './support/staff-steps.ts';
+import { publishOfferInEditor, typePickupCode } from './support/staff-steps.ts';
+import { getButton } from './support/locators.ts';
 
 test('staff publish a box, and a new buyer finds it, pays and collects it', async ({
   page: buyerPage,

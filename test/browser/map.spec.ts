@@ -5,12 +5,12 @@ import {
   denyPosition,
   disableWebGl,
   dragMap,
-  getButton,
   getMap,
   getPin,
   getPinCard,
   waitForMap,
 } from './support/map-steps.ts';
+import { getButton } from './support/locators.ts';
 import { blockApi, openApp, test } from './support/fixtures.ts';
 
 const BAKERY = { name: 'Тәтті нан', lat: 43.2425, lon: 76.9496 };

@@ -1,18 +1,23 @@
 import { expect } from '@playwright/test';
 import { toAlmatyTime } from '../setup/api-driver.ts';
 import { uploadPhoto } from '../setup/test-photos.ts';
-import { failRequests, openApp, suspendRequests, test } from './support/fixtures.ts';
+import {
+  dropNextResponse,
+  failRequests,
+  openApp,
+  suspendRequests,
+  test,
+} from './support/fixtures.ts';
 import {
   addPhoto,
-  dropNextResponse,
   fillOfferForm,
-  getButton,
   getTextbox,
   publishOfferInEditor,
   setPickupTime,
   submitOfferForm,
   waitForUploads,
 } from './support/staff-steps.ts';
+import { getButton } from './support/locators.ts';
 
 async function listOffers(staff) {
   return (await staff.get('/v1/staff/offers')).items;

@@ -3,11 +3,11 @@ import { buildIdempotencyHeader, toAlmatyTime } from '../setup/api-driver.ts';
 import {
   expectPickupCode,
   fillCart,
-  getButton,
   getVisibleText,
   payForCart,
   test,
 } from './support/order-steps.ts';
+import { getButton } from './support/locators.ts';
 import { blockApi, openApp } from './support/fixtures.ts';
 
 test('acceptance check 11: offline, the cached code is two taps away and ordering is disabled', async ({

@@ -1,16 +1,21 @@
 import { expect } from '@playwright/test';
 import { buildLocationInput, toAlmatyTime } from '../setup/api-driver.ts';
-import { failRequests, openApp, suspendRequests, test } from './support/fixtures.ts';
+import {
+  dropNextResponse,
+  failRequests,
+  openApp,
+  suspendRequests,
+  test,
+} from './support/fixtures.ts';
 import {
   addPhoto,
   chooseAddress,
-  dropNextResponse,
   fillOfferForm,
-  getButton,
   getTextbox,
   submitOfferForm,
   waitForUploads,
 } from './support/staff-steps.ts';
+import { getButton } from './support/locators.ts';
 
 async function openHomeWithOffer(page, api) {
   const staff = await api.createStaff();

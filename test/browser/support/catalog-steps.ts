@@ -1,16 +1,13 @@
 import type { Page } from '@playwright/test';
+import { getButtonContaining } from './locators.ts';
 
 export const OFFER_LIST_URL = /\/v1\/offers\?/;
 const ALMATY_CENTER = { latitude: 43.245, longitude: 76.93 };
 export const EMPTY_CATALOG_MESSAGE =
   'No boxes right now in this city — try later or widen filters.';
 
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name });
-}
-
 export function getOfferCards(page: Page, title = '') {
-  return getButton(page, /usually/).filter({ hasText: title });
+  return getButtonContaining(page, /usually/).filter({ hasText: title });
 }
 
 /** Returns the titles in the viewport from top to bottom. Recycling makes the DOM order differ. */

@@ -110,3 +110,16 @@ export async function suspendRequests(page: Page, urlPattern: string | RegExp) {
   await page.route(urlPattern, route => resumed.then(() => route.fallback()));
   return resumeRequests;
 }
+
+/** Lets the server handle the next matching POST request and drops its response. */
+export function dropNextResponse(page: Page, urlPattern: string | RegExp) {
+  let isDropped = false;
+  return page.route(urlPattern, async route => {
+    if (isDropped || route.request().method() !== 'POST') {
+      return route.fallback();
+    }
+    isDropped = true;
+    await route.fetch();
+    return route.abort();
+  });
+}

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { getButton } from './locators.ts';
 
 export const ALMATY_POSITION = { latitude: 43.2445, longitude: 76.9415 };
 
@@ -27,10 +28,6 @@ export function getMap(page: Page) {
 
 export function waitForMap(page: Page) {
   return expect(getMap(page)).toHaveAttribute('aria-busy', 'false');
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export function getPin(page: Page, locationName: string) {

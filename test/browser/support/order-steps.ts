@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { openApp, test as baseTest } from './fixtures.ts';
+import { getButton } from './locators.ts';
 
 /** `offer` has 3 boxes at 1500 KZT for 19:00-20:00. */
 export const test = baseTest.extend({
@@ -11,10 +12,6 @@ export const test = baseTest.extend({
 });
 
 export const ORDERS_URL = /\/v1\/orders(\?|$)/;
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export function getVisibleText(page: Page, text: string) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
@@ -42,19 +39,6 @@ export function choosePaymentOutcome(page: Page, outcome: 'Success' | 'Decline' 
 export async function payForCart(page: Page, outcome: 'Success' | 'Decline' | 'Timeout') {
   await getButton(page, 'Pay with Kaspi').click();
   await choosePaymentOutcome(page, outcome);
-}
-
-/** Lets the next order request reach the server and discards its response. */
-export async function loseNextOrderResponse(page: Page) {
-  let isLost = false;
-  await page.route(ORDERS_URL, async route => {
-    if (isLost || route.request().method() !== 'POST') {
-      return route.fallback();
-    }
-    isLost = true;
-    await route.fetch();
-    return route.abort();
-  });
 }
 
 export async function expectPickupCode(page: Page, code: string) {

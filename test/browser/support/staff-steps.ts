@@ -1,10 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import QRCode from 'qrcode';
 import { createImage } from '../../setup/test-photos.ts';
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './locators.ts';
 
 export function getTextbox(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
@@ -90,17 +87,4 @@ export async function showQrCode(page: Page, value: string) {
   await page
     .getByLabel('QR image')
     .setInputFiles({ name: 'code.png', mimeType: 'image/png', buffer });
-}
-
-/** Lets the server handle the next matching POST request and drops its response. */
-export function dropNextResponse(page: Page, urlPattern: string) {
-  let isDropped = false;
-  return page.route(urlPattern, async route => {
-    if (isDropped || route.request().method() !== 'POST') {
-      return route.fallback();
-    }
-    isDropped = true;
-    await route.fetch();
-    return route.abort();
-  });
 }

@@ -1,11 +1,6 @@
 import { expect } from '@playwright/test';
-import {
-  denyPosition,
-  disableWebGl,
-  dragMap,
-  getButton,
-  waitForMap,
-} from '../support/map-steps.ts';
+import { denyPosition, disableWebGl, dragMap, waitForMap } from '../support/map-steps.ts';
+import { getButton } from '../support/locators.ts';
 import { openApp, test } from '../support/fixtures.ts';
 import { sweepScreen } from '../support/sweep-screen.ts';
 

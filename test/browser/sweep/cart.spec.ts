@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { toAlmatyTime } from '../../setup/api-driver.ts';
-import { fillCart, getButton, getVisibleText, test } from '../support/order-steps.ts';
+import { fillCart, getVisibleText, test } from '../support/order-steps.ts';
+import { getButton } from '../support/locators.ts';
 import { blockApi, openApp } from '../support/fixtures.ts';
 import { sweepScreen } from '../support/sweep-screen.ts';
 

@@ -3,12 +3,12 @@ import { TEST_BUYER } from '../../../dev/test-logins.ts';
 import { toAlmatyTime } from '../../setup/api-driver.ts';
 import {
   EMPTY_CATALOG_MESSAGE,
-  getButton,
   getOfferCards,
   grantPosition,
   OFFER_LIST_URL,
   scrollDown,
 } from '../support/catalog-steps.ts';
+import { getButtonContaining } from '../support/locators.ts';
 import {
   blockApi,
   demoTest,
@@ -27,14 +27,14 @@ demoTest('catalog with a position', async ({ page, api }) => {
   await expect(getOfferCards(page).first()).toBeVisible();
   await sweepScreen(page, 'catalog');
 
-  await getButton(page, 'Filters').click();
+  await getButtonContaining(page, 'Filters').click();
   await page.getByRole('checkbox', { name: 'Today' }).click();
   await page.getByRole('textbox', { name: 'Price up to' }).fill('2000');
   await page.getByRole('checkbox', { name: 'Halal' }).click();
   await sweepScreen(page, 'catalog-filter-sheet');
 
-  await getButton(page, /^Show \d+ box/).click();
-  await expect(getButton(page, 'Remove filter: Halal')).toBeVisible();
+  await getButtonContaining(page, /^Show \d+ box/).click();
+  await expect(getButtonContaining(page, 'Remove filter: Halal')).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await scrollDown(page, 400);
   await sweepScreen(page, 'catalog-filtered');
@@ -48,27 +48,27 @@ demoTest('catalog with a position', async ({ page, api }) => {
 
 demoTest('catalog without a position', async ({ page, api }) => {
   await openApp(page, await signInAsTestLogin(api, TEST_BUYER));
-  await getButton(page, 'See what is near you').click();
+  await getButtonContaining(page, 'See what is near you').click();
   await sweepScreen(page, 'catalog-position-prompt');
 
-  await getButton(page, 'Not now').click();
-  await getButton(page, 'Sort: Earliest pickup').click();
+  await getButtonContaining(page, 'Not now').click();
+  await getButtonContaining(page, 'Sort: Earliest pickup').click();
   await sweepScreen(page, 'catalog-sort-sheet');
 });
 
 test('catalog with a failed and a blocked position', async ({ page, context, api }) => {
   await api.publishOffer(await api.createStaff());
   await openApp(page, await api.signIn());
-  await getButton(page, 'See what is near you').click();
+  await getButtonContaining(page, 'See what is near you').click();
   await grantPosition(page, null);
-  await getButton(page, 'Use my location').click();
-  await expect(getButton(page, 'Locate me again')).toBeVisible();
+  await getButtonContaining(page, 'Use my location').click();
+  await expect(getButtonContaining(page, 'Locate me again')).toBeVisible();
   await sweepScreen(page, 'catalog-position-failed');
 
   await context.clearPermissions();
   await denyPosition(page);
-  await getButton(page, 'Locate me again').click();
-  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await getButtonContaining(page, 'Locate me again').click();
+  await expect(getButtonContaining(page, 'Open Settings')).toBeVisible();
   await sweepScreen(page, 'catalog-position-blocked');
 });
 
@@ -81,7 +81,7 @@ test('catalog without matches and after a failed refresh', async ({ page, api })
   await sweepScreen(page, 'catalog-no-matches');
 
   await failRequests(page, OFFER_LIST_URL);
-  await getButton(page, 'Clear filters').click();
+  await getButtonContaining(page, 'Clear filters').click();
   await expect(page.getByText('Could not update the list')).toBeVisible();
   await sweepScreen(page, 'catalog-refresh-failed');
 });
@@ -92,9 +92,9 @@ demoTest('catalog search', async ({ page, api }) => {
   await expect(page.getByText('Places with no boxes right now')).toBeVisible();
   await sweepScreen(page, 'catalog-search-location');
 
-  await getButton(page, 'Clear search').click();
+  await getButtonContaining(page, 'Clear search').click();
   await page.getByRole('searchbox').click();
-  await expect(getButton(page, 'Clear history')).toBeVisible();
+  await expect(getButtonContaining(page, 'Clear history')).toBeVisible();
   await sweepScreen(page, 'catalog-search-recent');
 });
 
@@ -102,11 +102,11 @@ test('catalog loading, error and empty states', async ({ page, api }) => {
   await failRequests(page, OFFER_LIST_URL);
   const resumeRequests = await suspendRequests(page, OFFER_LIST_URL);
   await openApp(page, await api.signIn({ cityId: 'oskemen' }));
-  await expect(getButton(page, 'Oskemen')).toBeVisible();
+  await expect(getButtonContaining(page, 'Oskemen')).toBeVisible();
   await sweepScreen(page, 'catalog-loading');
 
   resumeRequests();
-  await expect(getButton(page, 'Try again')).toBeVisible();
+  await expect(getButtonContaining(page, 'Try again')).toBeVisible();
   await sweepScreen(page, 'catalog-error');
 
   await page.unroute(OFFER_LIST_URL);
@@ -137,8 +137,8 @@ test('catalog with long texts, far from the city', async ({ page, api }) => {
   await expect(getOfferCards(page)).toContainText('Last box');
   await sweepScreen(page, 'catalog-long-text');
 
-  await getButton(page, 'Filters').click();
+  await getButtonContaining(page, 'Filters').click();
   await page.getByRole('textbox', { name: 'Price from' }).fill('1500,50');
-  await expect(getButton(page, 'Locate me again')).toBeVisible();
+  await expect(getButtonContaining(page, 'Locate me again')).toBeVisible();
   await sweepScreen(page, 'catalog-filter-sheet-no-position');
 });

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getButton } from '../support/catalog-steps.ts';
+import { getButtonContaining } from '../support/locators.ts';
 import {
   blockApi,
   demoTest,
@@ -14,7 +14,7 @@ const CITIES_URL = /\/v1\/cities$/;
 
 demoTest('first city choice', async ({ page, api }) => {
   await openApp(page, await api.signIn({ cityId: null }));
-  await expect(getButton(page, 'Yes, this is my city')).toBeVisible();
+  await expect(getButtonContaining(page, 'Yes, this is my city')).toBeVisible();
   await sweepScreen(page, 'city-initial');
 
   await page.getByRole('searchbox').fill('Бишкек');
@@ -29,15 +29,15 @@ test('city list loading and error states', async ({ page, api }) => {
   await sweepScreen(page, 'city-loading');
 
   resumeRequests();
-  await expect(getButton(page, 'Try again')).toBeVisible();
+  await expect(getButtonContaining(page, 'Try again')).toBeVisible();
   await sweepScreen(page, 'city-error');
 });
 
 test('city list offline', async ({ page, api }) => {
   await openApp(page, await api.signIn());
-  await expect(getButton(page, 'Almaty')).toBeVisible();
+  await expect(getButtonContaining(page, 'Almaty')).toBeVisible();
   await blockApi(page);
-  await getButton(page, 'Almaty').click();
+  await getButtonContaining(page, 'Almaty').click();
   await expect(page.getByText('You are offline').last()).toBeVisible();
   await sweepScreen(page, 'city-offline');
 });
@@ -45,7 +45,7 @@ test('city list offline', async ({ page, api }) => {
 test('city change with a cart', async ({ page, api }) => {
   const offer = await api.publishOffer(await api.createStaff());
   await openApp(page, await api.signIn(), `/offers/${offer.id}`);
-  await getButton(page, 'Add to cart').click();
+  await getButtonContaining(page, 'Add to cart').click();
   await page.goto('/city');
   await expect(page.getByRole('radio', { name: 'Almaty' })).toBeChecked();
   await sweepScreen(page, 'city-change');

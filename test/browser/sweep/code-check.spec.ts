@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { toAlmatyTime } from '../../setup/api-driver.ts';
 import { blockApi, openApp, test } from '../support/fixtures.ts';
-import { getButton, typePickupCode } from '../support/staff-steps.ts';
+import { typePickupCode } from '../support/staff-steps.ts';
+import { getButton } from '../support/locators.ts';
 import { sweepScreen } from '../support/sweep-screen.ts';
 
 async function sweepResult(page, code, heading, name) {

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { TEST_BUYER } from '../../../dev/test-logins.ts';
-import { getButton, grantPosition } from '../support/catalog-steps.ts';
+import { grantPosition } from '../support/catalog-steps.ts';
+import { getButtonContaining } from '../support/locators.ts';
 import {
   blockApi,
   demoTest,
@@ -17,7 +18,7 @@ const FAVORITES_URL = /\/v1\/favorites/;
 demoTest('favorites', async ({ page, api }) => {
   await grantPosition(page);
   await openApp(page, await signInAsTestLogin(api, TEST_BUYER), '/favorites');
-  await expect(getButton(page, 'Remove from favourites').first()).toBeVisible();
+  await expect(getButtonContaining(page, 'Remove from favourites').first()).toBeVisible();
   await sweepScreen(page, 'favorites');
 
   await blockApi(page);
@@ -34,11 +35,11 @@ test('favorites loading, error and empty states', async ({ page, api }) => {
   await sweepScreen(page, 'favorites-loading');
 
   resumeRequests();
-  await expect(getButton(page, 'Try again')).toBeVisible();
+  await expect(getButtonContaining(page, 'Try again')).toBeVisible();
   await sweepScreen(page, 'favorites-error');
 
   await page.unroute(FAVORITES_URL);
-  await getButton(page, 'Try again').click();
+  await getButtonContaining(page, 'Try again').click();
   await expect(page.getByText('No favourites yet')).toBeVisible();
   await sweepScreen(page, 'favorites-empty');
 });

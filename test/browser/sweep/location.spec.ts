@@ -1,11 +1,7 @@
 import { expect } from '@playwright/test';
 import { buildLocationInput } from '../../setup/api-driver.ts';
-import {
-  allowPosition,
-  createLocationWithOffer,
-  getButton,
-  waitForMap,
-} from '../support/map-steps.ts';
+import { allowPosition, createLocationWithOffer, waitForMap } from '../support/map-steps.ts';
+import { getButton } from '../support/locators.ts';
 import { demoTest, failRequests, openApp, suspendRequests, test } from '../support/fixtures.ts';
 import { sweepScreen } from '../support/sweep-screen.ts';
 

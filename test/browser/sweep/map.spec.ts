@@ -3,10 +3,10 @@ import {
   allowPosition,
   createLocationWithOffer,
   disableWebGl,
-  getButton,
   getPin,
   waitForMap,
 } from '../support/map-steps.ts';
+import { getButton } from '../support/locators.ts';
 import {
   blockApi,
   demoTest,

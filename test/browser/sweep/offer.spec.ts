@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { TEST_BUYER } from '../../../dev/test-logins.ts';
-import { getButton, getOfferCards, grantPosition, scrollDown } from '../support/catalog-steps.ts';
+import { getOfferCards, grantPosition, scrollDown } from '../support/catalog-steps.ts';
+import { getButtonContaining } from '../support/locators.ts';
 import {
   blockApi,
   demoTest,
@@ -21,7 +22,7 @@ demoTest('offer detail', async ({ page, api }) => {
   const offer = items.find(({ photos, diets }) => photos.length > 1 && diets.length > 0);
   await grantPosition(page);
   await openApp(page, buyer, `/offers/${offer.id}`);
-  await expect(getButton(page, 'Add to cart')).toBeVisible();
+  await expect(getButtonContaining(page, 'Add to cart')).toBeVisible();
   await sweepScreen(page, 'offer');
 
   await scrollDown(page, 1000);
@@ -35,7 +36,7 @@ test('offer detail offline', async ({ page, api }) => {
   await expect(getOfferCards(page)).toBeVisible();
   await blockApi(page);
   await getOfferCards(page).click();
-  await expect(getButton(page, 'Add to cart')).toBeDisabled();
+  await expect(getButtonContaining(page, 'Add to cart')).toBeDisabled();
   await sweepScreen(page, 'offer-offline');
 });
 
@@ -43,11 +44,11 @@ test('offer detail loading and error states', async ({ page, api }) => {
   await failRequests(page, OFFER_URL);
   const resumeRequests = await suspendRequests(page, OFFER_URL);
   await openApp(page, await api.signIn(), `/offers/${randomUUID()}`);
-  await expect(getButton(page, 'Back')).toBeVisible();
+  await expect(getButtonContaining(page, 'Back')).toBeVisible();
   await sweepScreen(page, 'offer-loading');
 
   resumeRequests();
-  await expect(getButton(page, 'Try again')).toBeVisible();
+  await expect(getButtonContaining(page, 'Try again')).toBeVisible();
   await sweepScreen(page, 'offer-error');
 });
 

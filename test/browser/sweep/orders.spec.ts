@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { TEST_BUYER } from '../../../dev/test-logins.ts';
 import { toAlmatyTime } from '../../setup/api-driver.ts';
-import { getButton, getVisibleText, test } from '../support/order-steps.ts';
+import { getVisibleText, test } from '../support/order-steps.ts';
+import { getButton } from '../support/locators.ts';
 import { blockApi, demoTest, openApp, signInAsTestLogin } from '../support/fixtures.ts';
 import { sweepScreen } from '../support/sweep-screen.ts';
 

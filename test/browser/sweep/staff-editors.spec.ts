@@ -12,11 +12,11 @@ import {
 import {
   addPhoto,
   fillOfferForm,
-  getButton,
   getTextbox,
   setPickupTime,
   waitForUploads,
 } from '../support/staff-steps.ts';
+import { getButton } from '../support/locators.ts';
 import { sweepScreen } from '../support/sweep-screen.ts';
 
 function scrollToTop(locator) {

@@ -10,7 +10,7 @@ import {
   suspendRequests,
   test,
 } from '../support/fixtures.ts';
-import { getButton } from '../support/staff-steps.ts';
+import { getButton } from '../support/locators.ts';
 import { sweepScreen } from '../support/sweep-screen.ts';
 
 const LIST_REQUESTS = /staff\/offers/;
