@@ -28,7 +28,7 @@ export default function OrderCountdown({
         {t(`orders.countdown.${name}`)}
       </ThemedText>
       {endMs !== null && (
-        <ThemedText variant="number" className={textClassName}>
+        <ThemedText variant="countdown" className={textClassName}>
           {formatCountdown(endMs - nowMs)}
         </ThemedText>
       )}

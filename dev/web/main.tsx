@@ -15,7 +15,9 @@ await Promise.all([loadFonts(), applyPendingSessionSwitch()]);
 Object.assign(window, { saveLanguagePreference });
 
 // Desktop browsers have no share sheet.
-navigator.share ??= data => Promise.resolve(window.alert(`On a phone this shares:\n${data?.text}`));
+if (!navigator.share) {
+  navigator.share = data => Promise.resolve(window.alert(`On a phone this shares:\n${data?.text}`));
+}
 
 i18n.on('languageChanged', language => {
   document.documentElement.lang = language;
