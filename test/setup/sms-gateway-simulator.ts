@@ -110,7 +110,7 @@ export class SmsGatewaySimulator extends HttpSimulator {
   }
 
   readSignInCode(phone: string) {
-    return this.messages.findLast(message => message.phone === phone)?.text.match(/\d{6}/)?.[0];
+    return this.messages.findLast(message => message.phone === phone)?.text?.match(/\d{6}/)?.[0];
   }
 
   protected handleRequest(request: SimulatedRequest) {
