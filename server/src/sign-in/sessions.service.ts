@@ -16,9 +16,13 @@ const RENEWAL_INTERVAL_MS = DAY_MS;
 
 const IDLE_SINCE = 'coalesce(renewed_at, created_at)';
 
-/** `OFFSET 0` keeps each lookup on the primary key instead of a join over the whole table. */
+/**
+ * The sub-select hides the array's length from the planner, which would otherwise plan every call
+ * again. `OFFSET 0` keeps each lookup on the primary key instead of a join over the whole table.
+ */
 const SELECT_SESSIONS = `
-  SELECT session.* FROM unnest($1::bytea[]) WITH ORDINALITY AS requested (hash, position)
+  SELECT session.*
+  FROM unnest((SELECT $1::bytea[])) WITH ORDINALITY AS requested (hash, position)
   LEFT JOIN LATERAL (
     SELECT user_id AS "userId", ${IDLE_SINCE} <= $3 AS "needsRenewal"
     FROM sessions WHERE token_hash = requested.hash AND ${IDLE_SINCE} > $2 OFFSET 0
