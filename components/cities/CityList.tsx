@@ -24,6 +24,7 @@ interface CityListProps {
   pendingCityId?: string;
   /** Rendered above the cities while the search is empty. */
   header?: ReactNode;
+  showsOfferCounts?: boolean;
 }
 
 function matchesCity(city: City, searchText: string): boolean {
@@ -47,6 +48,7 @@ export default function CityList({
   onSelect,
   pendingCityId,
   header,
+  showsOfferCounts = false,
 }: CityListProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -82,7 +84,7 @@ export default function CityList({
                   city.id === pendingCityId ? (
                     <Spinner />
                   ) : (
-                    <LiveOfferCount count={city.liveOfferCount} />
+                    showsOfferCounts && <LiveOfferCount count={city.liveOfferCount} />
                   )
                 }
               />

@@ -4,6 +4,7 @@ import { buildRequestError } from '../../test/setup/fakes/fakeApiClient';
 import FakeMapView from '../../test/setup/fakes/FakeMapView';
 import { createFakePorts } from '../../test/setup/fakes/fakePorts';
 import { advanceTime, renderApp } from '../../test/setup/renderApp';
+import { pressButton } from '../../test/setup/userActions';
 
 const DOSTYK_100 = { address: 'Dostyk Ave, 100', lat: 43.2371, lon: 76.9577 };
 
@@ -16,11 +17,6 @@ async function editAddress({ MapView = FakeMapView, address = 'Dostyk 100' } = {
   fireEvent.changeText(screen.getByLabelText('Address'), address);
   await advanceTime(10);
   return ports;
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(10);
 }
 
 async function moveMap(center, durationMs = 10) {

@@ -1,17 +1,10 @@
 import type { ApiClient } from '../../services/ports/ApiClient';
-import { getErrorBody } from '../../services/ports/RequestError';
+import { ignoreNotFound } from '../../services/ports/RequestError';
 import type { CatalogOffer } from '../../shared/contract/catalog';
 import type { OfferUpdates } from '../../utils/cart';
 
-async function findOffer(apiClient: ApiClient, offerId: string): Promise<CatalogOffer | null> {
-  try {
-    return await apiClient.getOffer(offerId);
-  } catch (error) {
-    if (getErrorBody(error)?.code === 'NOT_FOUND') {
-      return null;
-    }
-    throw error;
-  }
+function findOffer(apiClient: ApiClient, offerId: string): Promise<CatalogOffer | null> {
+  return apiClient.getOffer(offerId).catch(ignoreNotFound);
 }
 
 export async function fetchOfferUpdates(

@@ -2,7 +2,8 @@ import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { MapPin } from '../../shared/contract/catalog';
 import type { LocationSummary } from '../../shared/contract/locations';
-import { isNotFound, useLocationQuery } from '../locations/useLocationQuery';
+import { isNotFound } from '../../services/ports/RequestError';
+import { useLocationQuery } from '../locations/useLocationQuery';
 
 /** A new object for each tap or link, also when the location is the same. */
 interface SelectionRequest {

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { usePorts } from '../../contexts/PortsContext';
-import { getErrorBody } from '../../services/ports/RequestError';
+import { ignoreNotFound } from '../../services/ports/RequestError';
 import { cacheKeys } from '../../services/query/cacheKeys';
 import type { Offer } from '../../shared/contract/offers';
 import { useErrorMessages } from '../useErrorMessages';
@@ -57,13 +57,10 @@ export function useDeleteOfferMutation(offerId: string): UseMutationResult<void,
   const { apiClient } = usePorts();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () =>
-      apiClient.deleteStaffOffer(offerId).catch((error: unknown) => {
-        // A retry after a lost response finds the offer already deleted.
-        if (getErrorBody(error)?.code !== 'NOT_FOUND') {
-          throw error;
-        }
-      }),
+    mutationFn: async () => {
+      // A retry after a lost response finds the offer already deleted.
+      await apiClient.deleteStaffOffer(offerId).catch(ignoreNotFound);
+    },
     onSuccess: () => removeCachedOffer(queryClient, offerId),
   });
 }

@@ -99,6 +99,7 @@ export default function CitySelectScreen({ route }: { route: { name: string } })
       <ScrollContent keyboardDismissMode="interactive">
         {isInitial && <InitialTitle />}
         <CityList
+          showsOfferCounts
           selectedCityId={cityId}
           pendingCityId={pendingCityId}
           onSelect={selectCity}

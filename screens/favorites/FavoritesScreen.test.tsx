@@ -1,16 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildLocation, buildPage } from '../../test/setup/builders';
 import { buildRequestError } from '../../test/setup/fakes/fakeApiClient';
 import { createFakePorts } from '../../test/setup/fakes/fakePorts';
-import { advanceTime, renderApp } from '../../test/setup/renderApp';
+import { renderApp } from '../../test/setup/renderApp';
+import { pressButton } from '../../test/setup/userActions';
 
 const ADD_LABEL = 'Add to favourites: Тәтті нан';
 const REMOVE_LABEL = 'Remove from favourites: Тәтті нан';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(10);
-}
 
 test('lists the locations with offers first', async () => {
   const ports = createFakePorts();

@@ -20,7 +20,7 @@ import { useOfferQuery } from '../../hooks/catalog/useOfferQuery';
 import { useIsPhotoScrolledAway } from '../../hooks/locations/useIsPhotoScrolledAway';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
-import { getErrorBody } from '../../services/ports/RequestError';
+import { isNotFound } from '../../services/ports/RequestError';
 import type { CatalogOffer } from '../../shared/contract/catalog';
 import { isOfferOrderable } from '../../shared/rules/offer';
 import { hasWindowEnded } from '../../shared/rules/pickup-window';
@@ -101,7 +101,7 @@ export default function OfferDetailScreen({
   const { t } = useTranslation();
   const { offerId } = route.params;
   const query = useOfferQuery(offerId);
-  const isRemoved = getErrorBody(query.error)?.code === 'NOT_FOUND';
+  const isRemoved = isNotFound(query.error);
 
   if (query.data) {
     return (

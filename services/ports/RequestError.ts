@@ -19,3 +19,15 @@ export class RequestError extends Error {
 export function getErrorBody(error: unknown): ErrorBody | undefined {
   return error instanceof RequestError ? error.body : undefined;
 }
+
+export function isNotFound(error: unknown): boolean {
+  return getErrorBody(error)?.code === 'NOT_FOUND';
+}
+
+/** A rejection handler that turns `NOT_FOUND` into null and rethrows any other error. */
+export function ignoreNotFound(error: unknown): null {
+  if (isNotFound(error)) {
+    return null;
+  }
+  throw error;
+}
