@@ -90,7 +90,9 @@ export default function BottomPanel({
             >
               {children}
             </ScrollView>
-            {footer ? <View className="gap-2 px-5 pt-2">{footer}</View> : null}
+            {footer ? (
+              <View className="gap-2 border-t border-divider px-5 pt-3">{footer}</View>
+            ) : null}
           </View>
         </Animated.View>
       </View>

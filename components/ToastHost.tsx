@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useLanguage } from '../i18n/useLanguage';
 import { ELEVATION } from '../theme/elevation';
 import Icon from './Icon';
 import ThemedText from './ThemedText';
@@ -35,5 +36,10 @@ const TOAST_CONFIG: ToastConfig = {
 
 export default function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
+  const language = useLanguage();
+
+  // A visible toast holds text in the previous language.
+  useEffect(() => Toast.hide(), [language]);
+
   return <Toast config={TOAST_CONFIG} topOffset={top + HEADER_HEIGHT} />;
 }

@@ -13,7 +13,6 @@ import {
   buildOfferCondition,
   type CatalogRequest,
 } from './catalog-conditions.ts';
-import { CATALOG_OFFER_COLUMNS } from './catalog-rows.ts';
 import type { OfferListQueryDto } from './dto/catalog-query.dto.ts';
 import { buildKeyset } from './offer-keyset.ts';
 import { SqlParameters, type SqlStatement } from './sql-parameters.ts';
@@ -22,18 +21,23 @@ import { SqlParameters, type SqlStatement } from './sql-parameters.ts';
 export const MAX_SCANNED_OFFER_COUNT = 700;
 export const MAX_SCANNED_LOCATION_COUNT = 200;
 
-function buildOfferScan(request: CatalogRequest<OfferListQueryDto>): SqlStatement {
+/** `xmin` is the id of the transaction that wrote a row, so any update changes the version. */
+export const ROW_VERSION_COLUMN = `concat_ws(':', offer.id, offer.xmin, location.xmin) AS version`;
+
+function buildOfferScan(request: CatalogRequest<OfferListQueryDto>, columns: string): SqlStatement {
   const parameters = new SqlParameters();
   const { sortColumn, cursorCondition, orderBy, limit } = buildKeyset(parameters, request.query);
   const cityId = parameters.bindValue(request.query.cityId, 'text');
   const text = `
-    SELECT ${CATALOG_OFFER_COLUMNS}, ${sortColumn} AS "sortKey"
+    SELECT ${columns}, ${sortColumn} AS "sortKey"
     FROM (
-      SELECT * FROM offers offer
+      SELECT *, xmin FROM offers offer
       WHERE status = 'live' AND city_id = (SELECT ${cityId}) AND ${cursorCondition}
       ORDER BY ${orderBy} LIMIT (SELECT ${MAX_SCANNED_OFFER_COUNT})
     ) offer
-    CROSS JOIN LATERAL (SELECT * FROM locations WHERE id = offer.location_id OFFSET 0) location
+    CROSS JOIN LATERAL (
+      SELECT *, xmin FROM locations WHERE id = offer.location_id OFFSET 0
+    ) location
     WHERE coalesce(${buildOfferCondition(parameters, request)}, false)
       AND coalesce(${buildLocationCondition(parameters, request)}, false)
     ORDER BY ${orderBy} LIMIT (SELECT ${limit})`;
@@ -41,7 +45,10 @@ function buildOfferScan(request: CatalogRequest<OfferListQueryDto>): SqlStatemen
 }
 
 /** `WITH TIES` keeps the locations at one point together, because their offers interleave. */
-function buildNearestLocationScan(request: CatalogRequest<OfferListQueryDto>): SqlStatement {
+function buildNearestLocationScan(
+  request: CatalogRequest<OfferListQueryDto>,
+  columns: string,
+): SqlStatement {
   const { query } = request;
   const parameters = new SqlParameters();
   const { sortColumn, cursorCondition, orderBy, limit } = buildKeyset(parameters, query);
@@ -49,15 +56,15 @@ function buildNearestLocationScan(request: CatalogRequest<OfferListQueryDto>): S
   const chordLength = `unit_vector <-> ${bindPosition(parameters, query)}`;
   const minChordLength = query.cursor === undefined ? 0 : decodeCursor(query.cursor).sortKey;
   const text = `
-    SELECT ${CATALOG_OFFER_COLUMNS}, ${sortColumn} AS "sortKey"
+    SELECT ${columns}, ${sortColumn} AS "sortKey"
     FROM (
-      SELECT *, ${chordLength} AS chord_length FROM locations
+      SELECT *, xmin, ${chordLength} AS chord_length FROM locations
       WHERE status = 'active' AND coalesce(city_id = ${cityId}
         AND ${chordLength} >= ${parameters.bindValue(minChordLength, 'float8')}, false)
       ORDER BY chord_length FETCH FIRST (SELECT ${MAX_SCANNED_LOCATION_COUNT}) ROWS WITH TIES
     ) location
     CROSS JOIN LATERAL (
-      SELECT * FROM offers WHERE status = 'live' AND location_id = location.id OFFSET 0
+      SELECT *, xmin FROM offers WHERE status = 'live' AND location_id = location.id OFFSET 0
     ) offer
     WHERE coalesce(${buildOfferCondition(parameters, request)}, false)
       AND coalesce(${buildLocationCondition(parameters, request)}, false)
@@ -68,8 +75,9 @@ function buildNearestLocationScan(request: CatalogRequest<OfferListQueryDto>): S
 
 export function buildBoundedScanStatement(
   request: CatalogRequest<OfferListQueryDto>,
+  columns: string,
 ): SqlStatement {
   return request.query.sort === 'distance'
-    ? buildNearestLocationScan(request)
-    : buildOfferScan(request);
+    ? buildNearestLocationScan(request, columns)
+    : buildOfferScan(request, columns);
 }

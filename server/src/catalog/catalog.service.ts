@@ -14,24 +14,24 @@ import { queryPrepared } from '../common/query-prepared.ts';
 import { LocationsService } from '../locations/locations.service.ts';
 import { OrderDeadlinesService } from '../orders/lifecycle/order-deadlines.service.ts';
 import { Clock } from '../ports/clock.ts';
-import { buildBoundedScanStatement } from './bounded-scan-statements.ts';
 import type { CatalogRequest } from './catalog-conditions.ts';
 import { type CatalogOfferRow, type MapPinRow, toCatalogOffer, toMapPin } from './catalog-rows.ts';
 import {
   buildLocationOffersStatement,
   buildMapPinsStatement,
   buildOfferCountStatement,
-  buildOfferPageStatement,
   OFFER_DETAIL_SQL,
 } from './catalog-statements.ts';
 import type { LocationOffersQueryDto, OfferListQueryDto } from './dto/catalog-query.dto.ts';
 import { getOfferCursor, type SortedOfferRow } from './offer-keyset.ts';
+import { OfferPagesService } from './offer-pages.service.ts';
 
 /** The buyer side of offers. The list, the count and the map pins share one set of filters. */
 @Injectable()
 export class CatalogService {
   constructor(
     private readonly dataSource: DataSource,
+    private readonly offerPages: OfferPagesService,
     private readonly cities: CitiesService,
     private readonly locations: LocationsService,
     private readonly orderDeadlines: OrderDeadlinesService,
@@ -43,7 +43,11 @@ export class CatalogService {
       throw createInvalidFieldError('direction');
     }
     const request = await this.buildRequest(userId, query);
-    const page = buildPage(await this.fetchPageRows(request), query.limit, getOfferCursor);
+    const page = buildPage(
+      await this.offerPages.fetchPageRows(request),
+      query.limit,
+      getOfferCursor,
+    );
     return mapPage(page, row => toCatalogOffer(row, query, request.now, request.utcOffsetMinutes));
   }
 
@@ -88,26 +92,6 @@ export class CatalogService {
     const { manager } = this.dataSource;
     const [row] = await queryPrepared<CatalogOfferRow>(manager, OFFER_DETAIL_SQL, [id]);
     return requireFound(row);
-  }
-
-  /**
-   * The bounded scan fills most pages. When it does not, the filters are selective or the list
-   * is ending, and a statement planned for these values can use the index of the best filter.
-   */
-  private async fetchPageRows(
-    request: CatalogRequest<OfferListQueryDto>,
-  ): Promise<SortedOfferRow[]> {
-    const scan = buildBoundedScanStatement(request);
-    const rows = await queryPrepared<SortedOfferRow>(
-      this.dataSource.manager,
-      scan.text,
-      scan.values,
-    );
-    if (rows.length > request.query.limit) {
-      return rows;
-    }
-    const { text, values } = buildOfferPageStatement(request);
-    return this.dataSource.query<SortedOfferRow[]>(text, values);
   }
 
   private async buildRequest<Query extends CatalogQuery>(

@@ -1,7 +1,7 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+import helmet from 'helmet';
 import type { Logger } from 'pino';
 import { SERVER_TIME_HEADER } from '../../../shared/contract/common.ts';
 import { sendErrorResponse } from '../common/error-response.filter.ts';
@@ -31,7 +31,11 @@ export function createHttpAdapter(
   });
   const fastify = adapter.getInstance<FastifyInstance>();
   registerJsonBodyParser(fastify);
-  void fastify.register(helmet);
+  // @fastify/helmet would rebuild this middleware for every request.
+  const setSecurityHeaders = helmet();
+  fastify.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   void fastify.register(multipart);
   rejectUnexpectedMultipart(fastify);
   fastify.decorateRequest('userId');
