@@ -1,9 +1,9 @@
+import { onlineManager } from '@tanstack/react-query';
 import { clsx } from 'clsx';
 import { Image } from 'expo-image';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePorts } from '../contexts/PortsContext';
-import { useIsOffline } from '../hooks/useIsOffline';
 import type { PhotoSize } from '../shared/contract/photos';
 import { TONES } from '../theme/tones';
 import { type Category, CATEGORY_APPEARANCE } from './categoryAppearance';
@@ -21,11 +21,11 @@ interface PhotoProps {
 /** A public offer or location photo. Decorative: screen readers skip it. */
 function Photo({ url, category, size = 'card', className }: PhotoProps): ReactElement {
   const { apiClient } = usePorts();
-  const isOffline = useIsOffline();
-  const [failure, setFailure] = useState<{ uri: string; wasOffline: boolean }>();
+  const [failedUri, setFailedUri] = useState<string>();
   const source = url ? apiClient.getPhotoSource(url, 'card', false) : null;
-  // A connectivity change retries the load.
-  const hasFailed = failure?.uri === source?.uri && failure?.wasOffline === isOffline;
+
+  // A connectivity change retries a failed load.
+  useEffect(() => onlineManager.subscribe(() => setFailedUri(undefined)), []);
 
   return (
     <View
@@ -36,14 +36,14 @@ function Photo({ url, category, size = 'card', className }: PhotoProps): ReactEl
         className,
       )}
     >
-      {source && !hasFailed ? (
+      {source && source.uri !== failedUri ? (
         <Image
           source={source}
           recyclingKey={source.uri}
           alt=""
           contentFit="cover"
           transition={150}
-          onError={() => setFailure({ uri: source.uri, wasOffline: isOffline })}
+          onError={() => setFailedUri(source.uri)}
           style={StyleSheet.absoluteFill}
         />
       ) : (

@@ -31,6 +31,12 @@ test('merges overlapping pins into a cluster', () => {
   expect(listItems(buildRow(-10, 0, 10))).toMatchObject([{ kind: 'cluster', pins: [{}, {}, {}] }]);
 });
 
+test('a pin next to the centroid of a cluster joins that cluster', () => {
+  expect(listItems(buildRow(0, 60, 60, 100))).toMatchObject([
+    { kind: 'cluster', pins: [{}, {}, {}, {}] },
+  ]);
+});
+
 test('a cluster separates at its expansion zoom', () => {
   const [{ expansionZoom }] = listItems(buildRow(-5, 5));
 

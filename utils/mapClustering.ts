@@ -57,16 +57,44 @@ export function buildClusterIndex(pins: MapPin[], zoom: number): ClusterIndex {
   );
 }
 
-function toMapItem(
+interface PinSet {
+  point: Coordinates;
+  pins: MapPin[];
+}
+
+function toPinSet(
   index: ClusterIndex,
   { geometry, properties }: ClusterFeature<object> | PointFeature<{ pin: MapPin }>,
-): MapItem {
+): PinSet {
   if ('pin' in properties) {
-    const { pin } = properties;
-    return { kind: 'pin', id: pin.id, point: pin, pin };
+    return { point: properties.pin, pins: [properties.pin] };
   }
   const pins = index.getLeaves(properties.cluster_id, Infinity).map(leaf => leaf.properties.pin);
+  return { point: fromLonLat(geometry.coordinates), pins };
+}
+
+/** Supercluster draws a cluster at its centroid, which can be next to a pin that it left out. */
+function mergeAdjacentPins(pinSets: PinSet[], zoom: number): PinSet[] {
+  const clusters = pinSets.filter(({ pins }) => pins.length > 1);
+  const separatePins: PinSet[] = [];
+  for (const single of pinSets.filter(({ pins }) => pins.length === 1)) {
+    const adjacentCluster = clusters.find(
+      ({ point }) => getDistanceFromCenter(single.point, { center: point, zoom }) < CLUSTER_RADIUS,
+    );
+    if (adjacentCluster) {
+      adjacentCluster.pins.push(...single.pins);
+    } else {
+      separatePins.push(single);
+    }
+  }
+  return [...clusters, ...separatePins];
+}
+
+function toMapItem(index: ClusterIndex, { point, pins }: PinSet): MapItem {
   const firstPin = pins[0]!;
+  if (pins.length === 1) {
+    return { kind: 'pin', id: firstPin.id, point, pin: firstPin };
+  }
   const spanAtMaxZoom = Math.max(
     ...pins.map(pin => getDistanceFromCenter(pin, { center: firstPin, zoom: MAX_ZOOM })),
   );
@@ -75,7 +103,7 @@ function toMapItem(
   return {
     kind,
     id: `${kind}-${firstPin.id}`,
-    point: fromLonLat(geometry.coordinates),
+    point,
     pins,
     expansionZoom: MAX_ZOOM - Math.max(0, Math.log2(spanAtMaxZoom / EXPANSION_DISTANCE)),
   };
@@ -91,9 +119,12 @@ export function listVisibleItems(
   const y = size.height / 2 + VIEW_MARGIN;
   const southWest = toLonLat(getPointAtOffset({ x: -x, y }, camera));
   const northEast = toLonLat(getPointAtOffset({ x, y: -y }, camera));
-  return index
+  const pinSets = index
     .getClusters([...southWest, ...northEast], index.options.maxZoom)
-    .map(feature => toMapItem(index, feature));
+    .map(feature => toPinSet(index, feature));
+  return mergeAdjacentPins(pinSets, quantizeZoom(camera.zoom)).map(pinSet =>
+    toMapItem(index, pinSet),
+  );
 }
 
 /** Returns true when the items listed for `previous` no longer suit `current`. */

@@ -24,6 +24,7 @@ demoTest('favorites', async ({ page, api }) => {
   await blockApi(page);
   await page.reload();
   await expect(page.getByText('You are offline').last()).toBeVisible();
+  await expect(page.locator('img:visible'), 'photos that failed to load').toHaveCount(0);
   await sweepScreen(page, 'favorites-offline');
 });
 
