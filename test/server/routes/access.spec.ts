@@ -2,12 +2,12 @@ import { expect, onTestFinished } from 'vitest';
 import { ServerConfig } from '../../../server/src/config/server-config.ts';
 import { createServer } from '../../../server/src/create-server.ts';
 import { sendRequest, test } from './route-fixtures.ts';
-import { ROUTES } from './route-table.ts';
+import { ROUTE_CASES } from './route-table.ts';
 
 /** Returns the concatenated bodies of every GET route, as `client` receives them. */
 async function readAllRoutes(client, scenario) {
   const bodies = [];
-  for (const [name, route] of Object.entries(ROUTES)) {
+  for (const [name, route] of Object.entries(ROUTE_CASES)) {
     if (name.startsWith('GET')) {
       bodies.push((await sendRequest(client, name, await route.createRequest(scenario))).body);
     }
@@ -34,11 +34,11 @@ test('the route table lists exactly the routes of the server', async ({ server }
 
   // Fastify adds a HEAD route for each GET route.
   expect(routeNames.filter(name => !name.startsWith('HEAD')).sort()).toEqual(
-    Object.keys(ROUTES).sort(),
+    Object.keys(ROUTE_CASES).sort(),
   );
 });
 
-test.for(Object.entries(ROUTES))(
+test.for(Object.entries(ROUTE_CASES))(
   '%s responds to each actor with the expected status',
   async ([name, route], { scenario }) => {
     // Rejected actors go first, so that the later success proves that they changed nothing.

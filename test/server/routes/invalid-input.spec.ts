@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, vi } from 'vitest';
 import { API_PATHS } from '../../../shared/contract/paths.ts';
 import { buildTarget, getAuthorizedClient, sendRequest, test } from './route-fixtures.ts';
-import { ROUTES } from './route-table.ts';
+import { ROUTE_CASES } from './route-table.ts';
 
 const SEED = 20300107;
 const UNKNOWN_ID = '3f2b8c1e-7a4d-4e9b-8c2a-5d6e7f801234';
@@ -98,7 +98,7 @@ test.beforeEach(({ server }) => {
   });
 });
 
-test.for(Object.entries(ROUTES))(
+test.for(Object.entries(ROUTE_CASES))(
   'no invalid value causes a server error on %s',
   { timeout: 180_000 },
   async ([name, route], { scenario }) => {
@@ -145,7 +145,7 @@ test.for(['price', 'pickupStart'])(
 );
 
 test.for(
-  Object.entries(ROUTES).filter(
+  Object.entries(ROUTE_CASES).filter(
     ([name]) => !name.startsWith('GET') && name !== `POST ${API_PATHS.kaspiCallback}`,
   ),
 )('%s rejects every malformed body', async ([name, route], { scenario }) => {

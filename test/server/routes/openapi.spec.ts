@@ -3,7 +3,7 @@ import { beforeAll, expect } from 'vitest';
 import { buildOpenApiDocument } from '../../../server/openapi/build-document.ts';
 import { buildOrderInput } from '../../setup/api-driver.ts';
 import { getAuthorizedClient, sendRequest, test } from './route-fixtures.ts';
-import { ROUTES } from './route-table.ts';
+import { ROUTE_CASES } from './route-table.ts';
 
 let document;
 
@@ -54,10 +54,10 @@ test('documents exactly the routes of the route table', () => {
     Object.keys(operations).map(method => `${method.toUpperCase()} ${path.replace('{id}', ':id')}`),
   );
 
-  expect(routeNames.sort()).toEqual(Object.keys(ROUTES).sort());
+  expect(routeNames.sort()).toEqual(Object.keys(ROUTE_CASES).sort());
 });
 
-test.for(Object.entries(ROUTES))(
+test.for(Object.entries(ROUTE_CASES))(
   'a real exchange on %s matches its schemas',
   async ([name, route], { scenario }) => {
     const request = await route.createRequest(scenario);
@@ -73,14 +73,17 @@ test.for(Object.entries(ROUTES))(
   },
 );
 
-test.for(Object.entries(ROUTES))('%s declares the credentials that it accepts', ([name, route]) => {
-  const schemes = getOperation(name).security.map(requirement => Object.keys(requirement)[0]);
-  const isOpen = schemes.length === 0 || schemes.includes(undefined);
+test.for(Object.entries(ROUTE_CASES))(
+  '%s declares the credentials that it accepts',
+  ([name, route]) => {
+    const schemes = getOperation(name).security.map(requirement => Object.keys(requirement)[0]);
+    const isOpen = schemes.length === 0 || schemes.includes(undefined);
 
-  expect(isOpen).toBe(route.statuses.anonymous !== 401);
-  expect(isOpen || schemes.includes('session')).toBe(route.statuses.buyer !== 401);
-  expect(isOpen || schemes.includes('backoffice')).toBe(route.statuses.backoffice !== 401);
-});
+    expect(isOpen).toBe(route.statuses.anonymous !== 401);
+    expect(isOpen || schemes.includes('session')).toBe(route.statuses.buyer !== 401);
+    expect(isOpen || schemes.includes('backoffice')).toBe(route.statuses.backoffice !== 401);
+  },
+);
 
 test.for([
   ['UNAUTHENTICATED', 'anonymous', 1],

@@ -42,7 +42,7 @@ export const test = baseTest.extend({
   scenario: async ({ server }, use) => use(await createScenario(server.api)),
 });
 
-/** `routeName` is a key of `ROUTES`, such as `GET /v1/orders/:id`. */
+/** `routeName` is a key of `ROUTE_CASES`, such as `GET /v1/orders/:id`. */
 export function buildTarget(routeName: string, { id = '', query = {} }) {
   const [method, template] = routeName.split(' ');
   const path = template.replace(':id', encodeURIComponent(String(id).toWellFormed()));

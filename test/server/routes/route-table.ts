@@ -97,7 +97,7 @@ async function createDraftRequest({ staff }) {
 }
 
 /** Every route of the server. `access.spec.ts` fails while one is missing. */
-export const ROUTES = {
+export const ROUTE_CASES = {
   'GET /health': defineRoute(allowEveryone(200)),
   'POST /v1/auth/code': defineRoute(allowEveryone(204), () => ({
     body: { phone: generatePhone(), language: 'ru' },
