@@ -23,6 +23,7 @@ export function createBrowserPorts(): AppPorts {
     crashReporter: consoleCrashReporter,
     MapView: BrowserMapView,
     CodeScanner: BrowserCodeScanner,
+    requestCameraPermission: () => Promise.resolve(true),
     deleteCachedPhotos: () => Promise.resolve(),
     openSystemSettings: () => {
       window.alert('On a phone this opens the system settings. Here, use the site permissions.');

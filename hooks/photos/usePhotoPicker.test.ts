@@ -1,6 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { createElement } from 'react';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { PortsProvider } from '../../contexts/PortsContext';
 import { usePhotoPicker } from './usePhotoPicker';
 
 jest.mock('react-native-image-picker', () => ({
@@ -8,37 +9,32 @@ jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
 }));
 
-async function pickPhoto(source) {
-  const onPick = jest.fn();
-  const { result } = renderHook(() => usePhotoPicker(onPick));
-  await act(() => result.current.pickPhoto(source));
-  return { onPick, errorCode: result.current.errorCode };
+function renderPhotoPicker(onPick, hasCameraPermission = true) {
+  const value = { requestCameraPermission: async () => hasCameraPermission };
+  return renderHook(() => usePhotoPicker(onPick), {
+    wrapper: ({ children }) => createElement(PortsProvider, { value }, children),
+  });
 }
 
-function mockAndroidPermission(result) {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue(result);
+async function pickPhoto(source, { hasCameraPermission = true } = {}) {
+  const onPick = jest.fn();
+  const { result } = renderPhotoPicker(onPick, hasCameraPermission);
+  await act(() => result.current.pickPhoto(source));
+  return { onPick, errorCode: result.current.errorCode };
 }
 
 beforeEach(() => {
   launchCamera.mockReset().mockResolvedValue({ assets: [{ uri: 'file:///photo.jpg' }] });
 });
 
-afterEach(() => jest.restoreAllMocks());
-
-test('opens the Android camera after the permission is granted', async () => {
-  mockAndroidPermission('granted');
-
+test('opens the camera after the permission is granted', async () => {
   const { onPick } = await pickPhoto('camera');
 
-  expect(PermissionsAndroid.request).toHaveBeenCalledWith('android.permission.CAMERA');
   expect(onPick).toHaveBeenCalledWith('file:///photo.jpg');
 });
 
-test('does not open the Android camera without the permission', async () => {
-  mockAndroidPermission('never_ask_again');
-
-  const { errorCode } = await pickPhoto('camera');
+test('does not open the camera without the permission', async () => {
+  const { errorCode } = await pickPhoto('camera', { hasCameraPermission: false });
 
   expect(errorCode).toBe('permission');
   expect(launchCamera).not.toHaveBeenCalled();
@@ -54,7 +50,7 @@ test('cancelling is not an error', async () => {
 });
 
 test('a double tap opens one picker', async () => {
-  const { result } = renderHook(() => usePhotoPicker(jest.fn()));
+  const { result } = renderPhotoPicker(jest.fn());
 
   await act(() =>
     Promise.all([result.current.pickPhoto('camera'), result.current.pickPhoto('camera')]),
@@ -66,7 +62,7 @@ test('a double tap opens one picker', async () => {
 test('reports a library photo on iOS only after the picker has closed', async () => {
   launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///photo.jpg' }] });
   const onPick = jest.fn();
-  const { result } = renderHook(() => usePhotoPicker(onPick));
+  const { result } = renderPhotoPicker(onPick);
 
   await act(async () => void result.current.pickPhoto('library'));
   expect(onPick).not.toHaveBeenCalled();

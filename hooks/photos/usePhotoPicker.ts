@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import {
   type ErrorCode,
   type ImagePickerResponse,
@@ -7,6 +7,7 @@ import {
   launchImageLibrary,
   type OptionsCommon,
 } from 'react-native-image-picker';
+import { usePorts } from '../../contexts/PortsContext';
 
 type PickerSource = 'camera' | 'library';
 
@@ -31,17 +32,6 @@ async function launchLibrary(): Promise<ImagePickerResponse> {
   return response;
 }
 
-async function launchCameraWithPermission(): Promise<ImagePickerResponse> {
-  // The manifest declares CAMERA for the code scanner, so Android requires it for this intent too.
-  if (Platform.OS === 'android') {
-    const result = await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.CAMERA);
-    if (result !== PermissionsAndroid.RESULTS.GRANTED) {
-      return { errorCode: 'permission' };
-    }
-  }
-  return launchCamera(PICKER_OPTIONS);
-}
-
 interface PhotoPicker {
   pickPhoto: (source: PickerSource) => Promise<void>;
   errorCode?: ErrorCode;
@@ -49,9 +39,17 @@ interface PhotoPicker {
 
 /** `onPick` is not called when the user cancels or the picker fails. */
 export function usePhotoPicker(onPick: (localUri: string) => void): PhotoPicker {
+  const { requestCameraPermission } = usePorts();
   const [errorCode, setErrorCode] = useState<ErrorCode>();
   // The native module holds one callback, which a second launch would replace.
   const isPickingRef = useRef(false);
+
+  /** The picker neither requests the permission on Android nor reports its denial on iOS. */
+  async function launchCameraWithPermission(): Promise<ImagePickerResponse> {
+    return (await requestCameraPermission())
+      ? launchCamera(PICKER_OPTIONS)
+      : { errorCode: 'permission' };
+  }
 
   async function pickPhoto(source: PickerSource): Promise<void> {
     if (isPickingRef.current) {

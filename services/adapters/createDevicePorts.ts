@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
+import { VisionCamera } from 'react-native-vision-camera';
 import type { AppPorts } from '../ports/AppPorts';
 import type { CrashReporter } from '../ports/CrashReporter';
 import CameraCodeScanner from './CameraCodeScanner';
@@ -34,6 +35,7 @@ export function createDevicePorts({
     crashReporter,
     MapView: createMapboxMapView(mapboxToken),
     CodeScanner: CameraCodeScanner,
+    requestCameraPermission: () => VisionCamera.requestCameraPermission(),
     deleteCachedPhotos,
     openSystemSettings: () => Linking.openSettings(),
     hideSplashScreen: () => BootSplash.hide({ fade: true }),

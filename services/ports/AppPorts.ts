@@ -22,6 +22,8 @@ export interface AppPorts {
   crashReporter: CrashReporter;
   MapView: ComponentType<MapViewProps> | null;
   CodeScanner: ComponentType<CodeScannerProps>;
+  /** Resolves to whether the permission is granted. */
+  requestCameraPermission: () => Promise<boolean>;
   /** Deletes downloaded photos and the copies of photos that the user picked. */
   deleteCachedPhotos: () => Promise<void>;
   openSystemSettings: () => Promise<void>;

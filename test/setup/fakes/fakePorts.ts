@@ -37,6 +37,7 @@ export function createFakePorts({ user = buildUser(), isSignedIn = true } = {}) 
     crashReporter: { reportError: jest.fn(), recordFailedRequest: jest.fn() },
     MapView: null,
     CodeScanner: () => null,
+    requestCameraPermission: jest.fn(async () => true),
     deleteCachedPhotos: jest.fn(async () => {}),
     openSystemSettings: jest.fn(async () => {}),
     hideSplashScreen: jest.fn(async () => {}),
