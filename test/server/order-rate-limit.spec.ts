@@ -14,12 +14,7 @@ async function createAndCancelOrder(api, buyer, offer) {
   await buyer.post(`/v1/orders/${id}/cancel`);
 }
 
-test('a create-and-cancel loop is rate-limited', async ({
-  api,
-  buyer,
-  offer,
-  ports,
-}) => {
+test('a create-and-cancel loop is rate-limited', async ({ api, buyer, offer, ports }) => {
   freezeClock(ports, '13:00');
   await repeatUpToLimit(() => createAndCancelOrder(api, buyer, offer));
   freezeClock(ports, '13:04');

@@ -8,17 +8,18 @@ import { dropDatabase } from '../../../dev/server/database-admin.ts';
 import { TEST_START_TIME } from '../../setup/api-driver.ts';
 import { createTestDatabase } from '../../setup/test-database.ts';
 
-function readApiUrl(apiProcess) {
+/** Resolves to the URL that the process prints after `label`. */
+export function readPrintedUrl(childProcess, label: string) {
   return new Promise<string>((resolve, reject) => {
-    apiProcess.stdout.on('data', chunk => {
-      const url = /API: (\S+)/.exec(chunk)?.[1];
+    childProcess.stdout.on('data', chunk => {
+      const url = new RegExp(`${label}: (\\S+)`).exec(chunk)?.[1];
       if (url) {
         resolve(url);
       } else {
         process.stdout.write(chunk);
       }
     });
-    apiProcess.on('exit', code => reject(new Error(`The dev API exited with code ${code}`)));
+    childProcess.on('exit', code => reject(new Error(`The process exited with code ${code}`)));
   });
 }
 
@@ -44,7 +45,7 @@ export async function startPreviewStack(seed: 'demo' | 'none') {
       },
     },
   );
-  const apiUrl = await readApiUrl(apiProcess);
+  const apiUrl = await readPrintedUrl(apiProcess, 'API');
   const webServer = await preview({
     configFile: false,
     logLevel: 'silent',

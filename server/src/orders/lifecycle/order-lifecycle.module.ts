@@ -7,7 +7,12 @@ import { OrderJobs } from './order-jobs.ts';
 import { OrderPaymentsService } from './order-payments.service.ts';
 import { OrderRefundsService } from './order-refunds.service.ts';
 
-const EXPORTED_PROVIDERS = [CurrentOrdersService, OrderCancellationsService, OrderDeadlinesService, OrderPaymentsService];
+const EXPORTED_PROVIDERS = [
+  CurrentOrdersService,
+  OrderCancellationsService,
+  OrderDeadlinesService,
+  OrderPaymentsService,
+];
 
 /** Separate from `OrdersModule`, so that the modules it imports can apply order deadlines. */
 @Module({
