@@ -25,6 +25,8 @@ const test = baseTest.extend({
           PORT: '0',
           WEB_PORT: String(await findFreePort()),
           SEED: 'demo',
+          // Vite's build in the global setup sets it to production.
+          NODE_ENV: undefined,
         },
       });
       await use(await readPrintedUrl(devProcess, 'Nesibe'));
