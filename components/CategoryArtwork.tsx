@@ -13,6 +13,7 @@ export default function CategoryArtwork({ category }: { category: Category }): R
   return (
     <View
       aria-hidden
+      testID="category-artwork"
       className={clsx(
         'absolute inset-0 items-center justify-center',
         TONES[tone].backgroundClassName,

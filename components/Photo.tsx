@@ -24,8 +24,16 @@ function Photo({ url, category, size = 'card', className }: PhotoProps): ReactEl
   const [failedUri, setFailedUri] = useState<string>();
   const source = url ? apiClient.getPhotoSource(url, 'card', false) : null;
 
-  // A connectivity change retries a failed load.
-  useEffect(() => onlineManager.subscribe(() => setFailedUri(undefined)), []);
+  // Reconnecting retries a failed load.
+  useEffect(
+    () =>
+      onlineManager.subscribe(isOnline => {
+        if (isOnline) {
+          setFailedUri(undefined);
+        }
+      }),
+    [],
+  );
 
   return (
     <View

@@ -24,7 +24,7 @@ demoTest('favorites', async ({ page, api }) => {
   await blockApi(page);
   await page.reload();
   await expect(page.getByText('You are offline').last()).toBeVisible();
-  await expect(page.locator('img:visible'), 'photos that failed to load').toHaveCount(0);
+  await expect(page.getByTestId('category-artwork').filter({ visible: true })).toHaveCount(3);
   await sweepScreen(page, 'favorites-offline');
 });
 
