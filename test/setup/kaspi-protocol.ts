@@ -1,14 +1,14 @@
 export const ORGANIZATION_BIN = '000000000001';
 export const DEVICE_TOKEN = 'test-device-token';
 
-const ROUTES = [
+const ENDPOINTS = [
   ['create-link', /^POST \/r3\/v01\/qr\/create-link$/],
   ['status', /^GET \/r3\/v0[12]\/payment\/status\/\d+$/],
   ['details', /^GET \/r3\/v01\/payment\/details$/],
   ['return', /^POST \/r3\/v01\/payment\/return$/],
 ] as const;
 
-export type KaspiOperation = (typeof ROUTES)[number][0];
+export type KaspiOperation = (typeof ENDPOINTS)[number][0];
 export type KaspiStatus = 'QrTokenCreated' | 'Wait' | 'Processed' | 'Error';
 
 export interface KaspiPayment {
@@ -33,7 +33,7 @@ interface RequestBody {
 }
 
 export function getOperation(method: string, url: URL): KaspiOperation | undefined {
-  return ROUTES.find(([, pattern]) => pattern.test(`${method} ${url.pathname}`))?.[0];
+  return ENDPOINTS.find(([, pattern]) => pattern.test(`${method} ${url.pathname}`))?.[0];
 }
 
 function validateBody({
